@@ -1,0 +1,26 @@
+import { plainForm } from './normalise';
+
+const EMAIL = /[^\s@,;:()<>]+(?:@[^\s@\d₹,;:()<>][^\s@,;:()<>]*|\s?@\s?[^\s@,;:()<>]+\.[a-z]{2,})/gi;
+const RATE = /@\s?(?:rs|inr)\.?(?:\d|$)/i;
+const DIGIT = '0-9\\u0966-\\u096f\\u09e6-\\u09ef\\u0be6-\\u0bef\\u0c66-\\u0c6f\\uff10-\\uff19';
+const GAP = '\\s().\\u200b-\\u200f\\u2010-\\u2015\\u2212-';
+const NUMBER_RUN = new RegExp(`[+(]{0,2}[${DIGIT}](?:[${GAP}]{0,3}[${DIGIT}])+`, 'g');
+
+// Dates, years and round ranges also come to ten digits, and the owner needs them in the report.
+const DATE = /\b\d{1,2}[.-]\d{1,2}[.-]20\d\d\b|\b20\d\d-\d\d(?:-\d\d)?\b/g;
+const YEARS = /^(?:20\d\d\D*)+$/;
+const ROUND_RANGE = /^[1-5]\d*000 ?- ?\d+000$/;
+const REFERENCE_NUMBER = /\d{14,}/g;
+
+function isPhoneNumber(run: string): boolean {
+  const plain = plainForm(run);
+  if (YEARS.test(plain) || ROUND_RANGE.test(plain)) return false;
+  return plain.replace(DATE, '').replace(REFERENCE_NUMBER, '').replace(/\D/g, '').length >= 10;
+}
+
+/** Replaces phone numbers and email addresses, which exported text must never hold. */
+export function maskContacts(text: string, mask: string): string {
+  return text
+    .replace(EMAIL, (match) => (RATE.test(match) ? match : mask))
+    .replace(NUMBER_RUN, (run) => (isPhoneNumber(run) ? mask : run));
+}
