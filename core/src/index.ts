@@ -24,7 +24,7 @@ export * from './plans/newestWins';
 export * from './plans/nextStep';
 export * from './plans/plan';
 export * from './plans/records';
-export type { StepKey } from './plans/steps';
+export { isStepItem, type StepKey } from './plans/steps';
 export * from './rules/gst';
 export * from './rules/marketplace';
 export * from './rules/msme';

@@ -47,7 +47,7 @@ export function formatWholeRupees(paise: Quantity): string {
   return exact(paise).abs().lt(100) ? formatRupees(paise) : fixed(exact(paise).div(100), 0, '₹');
 }
 
-interface ShortAmount {
+export interface ShortAmount {
   count: number;
   unit: 'lakh' | 'crore';
   isExact: boolean;

@@ -7,6 +7,7 @@ type Measure = 'investment' | 'turnover';
 export interface Standing {
   measure: Measure;
   value: number;
+  isLessExports: boolean;
   category: Exclude<Category, 'none'>;
 }
 
@@ -14,7 +15,7 @@ export interface Classification {
   category: Category;
   /** The figures that put the firm in its category. */
   decidedBy: Measure[];
-  /** One for each figure given. Turnover stands less exports. */
+  /** One for each figure given. */
   standings: Standing[];
 }
 
@@ -24,9 +25,10 @@ export function limitOf(row: LimitRow, measure: Measure): number {
   return measure === 'investment' ? row.maxInvestment : row.maxTurnover;
 }
 
-function standing(measure: Measure, value: number): Standing {
+function standing(measure: Measure, total: number, exported = 0): Standing {
+  const value = total - exported;
   const row = MSME_LIMITS.rows.find((candidate) => value <= limitOf(candidate, measure));
-  return { measure, value, category: row?.category ?? 'above' };
+  return { measure, value, isLessExports: exported > 0, category: row?.category ?? 'above' };
 }
 
 /** The lowest category that both figures fit. Each is in paise, or null when not given. */
@@ -40,7 +42,7 @@ export function classify(
 
   const standings: Standing[] = [];
   if (investment !== null) standings.push(standing('investment', investment));
-  if (turnover !== null) standings.push(standing('turnover', turnover - exported));
+  if (turnover !== null) standings.push(standing('turnover', turnover, exported));
 
   const category = RISING[Math.max(...standings.map((each) => RISING.indexOf(each.category)))];
   // One figure above every limit settles it, whatever the other turns out to be.

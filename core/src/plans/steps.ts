@@ -9,3 +9,8 @@ export type StepKey = (typeof STEP_KEYS)[number];
 
 /** Items start this far apart, so that one can move between two others without renumbering them. */
 export const ORDER_GAP = 2 ** 30;
+
+/** Whether a record's id is that of a keyed step, which is the same on every phone. */
+export function isStepItem(id: string): boolean {
+  return STEP_KEYS.some((key) => id.endsWith(`:${key}`));
+}

@@ -1,0 +1,64 @@
+import {
+  childrenOf,
+  editedRecords,
+  findRecord,
+  hasContent,
+  lastEditOf,
+  revise,
+  withRecords,
+  type Plan,
+  type PlanRecord,
+} from '@bidtayaar/core';
+import type { PullReply } from '@bidtayaar/core/api';
+import { livePlans, withMarks, type Account, type Saved } from '../state';
+import { applyPull } from './replica';
+
+export type MergeChoice = 'merge' | 'device' | 'cloud';
+type Plans = Saved['plans'];
+
+/** Plans worth keeping: one that was only started holds nothing, and must not hide a real one. */
+export function realPlans(plans: Plans): Plan[] {
+  return livePlans(plans).filter(hasContent);
+}
+
+export function cloudPlans(pages: PullReply[]): Plans {
+  return applyPull({ profile: null, plans: {}, pending: {}, cursor: 0 }, pages).plans;
+}
+
+export function markEverything({ profile, plans }: Pick<Saved, 'profile' | 'plans'>): Saved['pending'] {
+  return withMarks({}, [...(profile ? [profile] : []), ...Object.values(plans).flatMap(editedRecords)]);
+}
+
+/** The phone's version of a cloud plan, stamped to win over it. With no such version, its tombstone. */
+function overrule(inCloud: Plan, onDevice: Plan | undefined, now: number): Plan {
+  if (!onDevice) return withRecords(inCloud, [revise(inCloud.plan, null, now)]);
+  const winners = [inCloud.plan, ...childrenOf(inCloud)].map(
+    (record) =>
+      revise<PlanRecord['kind']>(record, findRecord(onDevice, record)?.data ?? null, now) as PlanRecord,
+  );
+  return withRecords(onDevice, winners);
+}
+
+function plansToSend(device: Plans, cloud: Plans, choice: MergeChoice, now: number): Plan[] {
+  if (choice === 'cloud') return [];
+  const own = livePlans(cloud).length > 0 ? realPlans(device) : livePlans(device);
+  if (choice === 'merge') return own;
+  return [...own, ...livePlans(cloud).map((plan) => overrule(plan, device[plan.id], now))];
+}
+
+/** Makes the guest's plans the account's, in the way that the owner chose. */
+export function merged(
+  saved: Saved,
+  account: Account,
+  pages: PullReply[],
+  choice: MergeChoice,
+  now: number,
+): Partial<Saved> {
+  const toSend = plansToSend(saved.plans, cloudPlans(pages), choice, now);
+  const own = { profile: saved.profile, plans: Object.fromEntries(toSend.map((plan) => [plan.id, plan])) };
+  const { cursor, ...records } = applyPull({ ...own, pending: markEverything(own), cursor: 0 }, pages);
+
+  const newestFirst = realPlans(records.plans).sort((a, b) => lastEditOf(b) - lastEditOf(a));
+  const shown = newestFirst.find((plan) => plan.id === saved.activePlanId) ?? newestFirst[0];
+  return { ...records, activePlanId: shown?.id ?? null, account: { ...account, phase: 'active', cursor } };
+}
