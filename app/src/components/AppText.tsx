@@ -1,0 +1,38 @@
+import type { Language } from '@bidtayaar/core';
+import type { ReactNode } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
+import { fontFamily } from '../i18n/fonts';
+import { useTexts } from '../i18n/texts';
+import { colors, typeScale, type ColorName } from '../theme';
+
+interface Props extends TextProps {
+  size?: keyof typeof typeScale;
+  color?: ColorName;
+  bold?: boolean;
+  /** For text in a script other than the one showing. */
+  language?: Language;
+}
+
+export function AppText({ size = 'body', color = 'text', bold, language, style, ...rest }: Props): ReactNode {
+  const showing = useTexts().language;
+  const face = { fontFamily: fontFamily(language ?? showing, bold), color: colors[color] };
+  return <Text {...rest} style={[styles.text, styles[size], face, style]} />;
+}
+
+export function Heading({ children }: { children: string }): ReactNode {
+  return (
+    <AppText role="heading" size="title" color="heading" bold>
+      {children}
+    </AppText>
+  );
+}
+
+export function Hint({ children }: { children: string }): ReactNode {
+  return (
+    <AppText size="small" color="muted">
+      {children}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({ ...typeScale, text: { flexShrink: 1, minWidth: 0, maxWidth: '100%' } });

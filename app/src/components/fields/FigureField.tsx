@@ -1,0 +1,94 @@
+import {
+  FIGURE_RULES,
+  figureText,
+  readFigure,
+  withUnitWord,
+  type Figure,
+  type FigureName,
+  type FigureProblem,
+} from '@bidtayaar/core';
+import { memo, useContext, useEffect, useRef, useState, type ReactNode } from 'react';
+import type { TextInput } from 'react-native';
+import { useTexts } from '../../i18n/texts';
+import { readBack } from '../../wording/amounts';
+import { figureProblemText } from '../../wording/problems';
+import { Tag } from '../Tag';
+import { TextField } from './TextField';
+import { LastFieldContext, UnitChips } from './UnitChips';
+
+// More typing cannot mend these, so they need not wait until the field is left.
+const SHOWN_AT_ONCE: FigureProblem[] = ['empty', 'negative', 'tooLarge', 'tooLong', 'identifier'];
+
+interface Props {
+  name: FigureName;
+  figure: Figure;
+  onChange(change: Partial<Record<FigureName, Figure>>): void;
+  isOptional?: boolean;
+  /** An error that comes from how this figure stands to another. */
+  conflict?: string;
+  beside?: ReactNode;
+  autoFocus?: boolean;
+}
+
+/** A field for an amount, count or percentage. It leaves typed text alone and reads the value back under it. */
+export const FigureField = memo(function FigureField(props: Props): ReactNode {
+  const { name, figure, onChange, isOptional, conflict, beside, autoFocus } = props;
+  const { t } = useTexts();
+  const lastField = useContext(LastFieldContext);
+  const input = useRef<TextInput>(null);
+  const [typed, setTyped] = useState<{ text: string; figure: Figure } | null>(null);
+  const [stage, setStage] = useState<'untouched' | 'typing' | 'left'>('untouched');
+
+  // What was typed stands for as long as it means the stored figure; sync may bring another.
+  const storedText = figureText(name, figure);
+  const text = typed && figureText(name, typed.figure) === storedText ? typed.text : storedText;
+
+  // The chips read the text through a ref, so that a keystroke need not redraw them.
+  const latestText = useRef(text);
+  useEffect(() => {
+    latestText.current = text;
+  }, [text]);
+
+  function type(next: string): void {
+    const reading = readFigure(name, next);
+    setTyped({ text: next, figure: reading.figure });
+    setStage('typing');
+    onChange({ [name]: reading.figure });
+  }
+
+  function addUnit(word: string): void {
+    const next = withUnitWord(latestText.current, word);
+    if (next !== latestText.current) type(next);
+    input.current?.focus();
+  }
+
+  function shownProblem(): FigureProblem | null {
+    const { problem } = readFigure(name, text);
+    if (problem === 'empty' && (isOptional || stage === 'untouched')) return null;
+    return problem && (stage !== 'typing' || SHOWN_AT_ONCE.includes(problem)) ? problem : null;
+  }
+
+  const { kind } = FIGURE_RULES[name];
+  const problem = typeof figure === 'number' ? null : shownProblem();
+  return (
+    <TextField
+      ref={input}
+      label={t(`fields.${name}.label`)}
+      hint={kind === 'money' && typeof figure === 'number' ? readBack(t, figure) : t(`fields.${name}.hint`)}
+      error={problem ? figureProblemText(t, name, problem) : conflict}
+      prefix={kind === 'money' && !text.includes('₹') ? '₹' : undefined}
+      suffix={kind === 'percent' && !text.includes('%') ? '%' : undefined}
+      beside={isOptional ? <Tag label={t('common.optional')} /> : beside}
+      value={text}
+      onChangeText={type}
+      onFocus={() => lastField.setName(name)}
+      onBlur={() => setStage('left')}
+      inputMode="decimal"
+      autoComplete="off"
+      autoCorrect={false}
+      autoFocus={autoFocus}
+    >
+      {kind === 'money' && lastField.name === name && <UnitChips onPick={addUnit} />}
+    </TextField>
+  );
+});

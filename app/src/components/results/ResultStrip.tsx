@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTexts } from '../../i18n/texts';
+import { colors, column, space } from '../../theme';
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
+import { layout } from '../layout';
+import { Touchable } from '../Touchable';
+
+export function ResultStrip({ summary, onPress }: { summary: string; onPress(): void }): ReactNode {
+  const { t } = useTexts();
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={[styles.strip, { paddingBottom: insets.bottom }]}>
+      <Touchable
+        aria-label={`${t('common.seeResult')}: ${summary}`}
+        onPress={onPress}
+        style={[layout.row, styles.content]}
+      >
+        <View style={[layout.fill, layout.ends]}>
+          <AppText bold color="surface">
+            {summary}
+          </AppText>
+          <AppText size="caption" color="surface">
+            {t('common.seeResult')}
+          </AppText>
+        </View>
+        <Icon name="arrow-down" size={18} color={colors.surface} />
+      </Touchable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { position: 'absolute', left: 0, right: 0, bottom: 0, backgroundColor: colors.heading },
+  content: { ...column, paddingHorizontal: space.md, paddingVertical: space.xs },
+});

@@ -1,0 +1,52 @@
+import { LANGUAGES } from '@bidtayaar/core';
+import { useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Choice } from '../../components/fields/Choices';
+import { Icon } from '../../components/Icon';
+import { layout } from '../../components/layout';
+import { loadFonts } from '../../i18n/fonts';
+import { LANGUAGE_PACKS } from '../../i18n/languages';
+import { useTexts } from '../../i18n/texts';
+import { useRuntime } from '../../store/hooks';
+import { space } from '../../theme';
+
+/** Each language in its own script. `leadsOn` shows that the marked one is also the way forward. */
+export function LanguageList({ leadsOn }: { leadsOn?: boolean }): ReactNode {
+  const { t, language: chosen } = useTexts();
+  const { setLanguage } = useRuntime();
+  const [hasFonts, setHasFonts] = useState(false);
+  useEffect(() => {
+    void Promise.all(LANGUAGES.map(loadFonts)).then(() => setHasFonts(true));
+  }, []);
+
+  return (
+    <View role="radiogroup" aria-label={t('language.choose')} style={layout.stack}>
+      {LANGUAGES.map((language) => (
+        <Choice
+          key={language}
+          aria-label={LANGUAGE_PACKS[language].name}
+          isChosen={language === chosen}
+          onPress={() => setLanguage(language)}
+          style={styles.row}
+        >
+          <View style={[layout.fill, layout.ends]}>
+            <AppText size="title" language={hasFonts ? language : undefined}>
+              {LANGUAGE_PACKS[language].name}
+            </AppText>
+            {leadsOn && language === chosen && (
+              <AppText size="small" color="link" bold>
+                {t('common.continue')}
+              </AppText>
+            )}
+          </View>
+          {leadsOn && <Icon name="chevron-forward" size={18} />}
+        </Choice>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: space.md, paddingVertical: space.sm + space.xs, gap: space.md },
+});
