@@ -1,0 +1,85 @@
+import {
+  CASES,
+  formatNumber,
+  formatRupees,
+  formatWholeRupees,
+  weighEffort,
+  type EffortResult,
+  type Verdict,
+} from '@bidtayaar/core';
+import type { TFunction } from 'i18next';
+import type { ReactNode } from 'react';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { FigureField } from '../../components/fields/FigureField';
+import { CaseBars } from '../../components/results/CaseBars';
+import { FindingsList } from '../../components/results/FindingsList';
+import { ResultCard } from '../../components/results/ResultCard';
+import { Working } from '../../components/results/Working';
+import { NextToolButton } from '../../components/screen/NextToolButton';
+import { ToolScreen } from '../../components/screen/ToolScreen';
+import { useTexts } from '../../i18n/texts';
+import { useAnswers } from '../../store/hooks';
+import type { ColorName } from '../../theme';
+import { effortFindings, type Row } from '../../wording/calculators';
+import { MissingInputs } from './MissingInputs';
+
+const VERDICT_COLORS: Record<Verdict, ColorName> = {
+  worthExploring: 'good',
+  marginal: 'caution',
+  notWorthIt: 'error',
+  incomplete: 'muted',
+};
+
+function sums(t: TFunction, effort: EffortResult): Row[] {
+  const time = formatWholeRupees(effort.yearlyTimeCost);
+  const margin = `${formatNumber(effort.marginPct)}%`;
+  return [
+    [
+      t('effort.timeCost'),
+      `${formatNumber(effort.hoursMonthly)} × 12 × ${formatRupees(effort.hourlyValue)} = ${time}`,
+    ],
+    ...CASES.map((which): Row => [
+      `${t(`revenue.${which}`)}: ${t('effort.formula')}`,
+      `${formatWholeRupees(effort.revenue[which].annual)} × ${margin} - ${time} = ${formatWholeRupees(effort.net[which])}`,
+    ]),
+  ];
+}
+
+export function EffortScreen(): ReactNode {
+  const { t } = useTexts();
+  const [revenue] = useAnswers('revenue');
+  const [pricing] = useAnswers('pricing');
+  const [input, change] = useAnswers('effort');
+  const effort = weighEffort({ revenue, pricing, effort: input });
+  const { verdict, result } = effort;
+  const headline = t(`effort.verdict.${verdict}`);
+
+  const inputs = (
+    <Card title={t('effort.timeTitle')}>
+      <FigureField name="hoursMonthly" figure={input.hoursMonthly} onChange={change} />
+      <FigureField name="hourlyValue" figure={input.hourlyValue} onChange={change} />
+    </Card>
+  );
+
+  return (
+    <ToolScreen tool="Effort" inputs={inputs} summary={result && headline}>
+      <ResultCard title={t('effort.resultTitle')} headline={headline} color={VERDICT_COLORS[verdict]}>
+        {result && verdict !== 'incomplete' ? (
+          <>
+            <AppText>{t(`effort.because.${verdict}`)}</AppText>
+            <AppText size="small" color="heading" bold>
+              {t('effort.netTitle')}
+            </AppText>
+            <CaseBars {...result.net} />
+            <FindingsList {...effortFindings(t, result)} />
+            <Working sums={() => sums(t, result)} />
+          </>
+        ) : (
+          <MissingInputs {...effort} />
+        )}
+      </ResultCard>
+      <NextToolButton after="Effort" />
+    </ToolScreen>
+  );
+}
