@@ -1,0 +1,78 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../components/AppText';
+import { Icon } from '../components/Icon';
+import { Touchable } from '../components/Touchable';
+import { useTexts } from '../i18n/texts';
+import { colors, column, corners, sizes, space } from '../theme';
+import type { Tab } from './routes';
+
+const ICONS = {
+  Home: 'home',
+  Tools: 'calculator',
+  Checklist: 'checkbox',
+  Report: 'document-text',
+  SaveProgress: 'cloud-upload',
+} as const;
+
+// Five labels share one line, so they cannot grow as far as other text.
+const MAX_TEXT_SCALE = 1.15;
+
+/** Our own bar, because the stock one cuts a long label where this one wraps it. */
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const { t } = useTexts();
+  return (
+    <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <View role="tablist" style={styles.tabs}>
+        {state.routes.map((route, index) => {
+          const tab = route.name as Tab;
+          const isActive = index === state.index;
+          const color = isActive ? 'link' : 'muted';
+          return (
+            <Touchable
+              key={tab}
+              role="tab"
+              aria-label={t(`tabs.${tab}`)}
+              aria-selected={isActive}
+              onPress={() => navigation.navigate(tab)}
+              style={styles.tab}
+            >
+              <View style={[styles.pill, isActive && styles.activePill]}>
+                <Icon name={isActive ? ICONS[tab] : `${ICONS[tab]}-outline`} color={colors[color]} />
+              </View>
+              <AppText
+                size="caption"
+                color={color}
+                maxFontSizeMultiplier={MAX_TEXT_SCALE}
+                style={styles.label}
+              >
+                {t(`tabs.${tab}`)}
+              </AppText>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    backgroundColor: colors.surface,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colors.border,
+  },
+  tabs: { ...column, flexDirection: 'row' },
+  tab: { flex: 1, alignItems: 'center', paddingVertical: space.xs },
+  pill: {
+    width: sizes.control,
+    height: 30,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: corners.card,
+    backgroundColor: colors.surface,
+  },
+  activePill: { backgroundColor: colors.tint },
+  label: { textAlign: 'center' },
+});
