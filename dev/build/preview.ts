@@ -1,0 +1,3 @@
+import { exportProject } from './expo';
+
+void exportProject('dev');
