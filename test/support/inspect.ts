@@ -56,25 +56,18 @@ export async function expectTidyLayout(page, stop, { mayBreakWords = false } = {
       const node = walker.currentNode;
       const element = node.parentElement;
       if (!isShown(element) || getComputedStyle(element).textOverflow === 'ellipsis') continue;
-      range.selectNode(node);
-      const text = range.getBoundingClientRect();
       const box = (
         element.closest('button, [role=tab], [role=radio]') ?? element.parentElement
       ).getBoundingClientRect();
-      const own = element.getBoundingClientRect();
-      if (
-        text.left < Math.max(0, box.left) - 1 ||
-        text.right > Math.min(innerWidth, box.right) + 10 ||
-        own.bottom > box.bottom + 1 ||
-        text.bottom > own.bottom + 4
-      ) {
-        found.push(`overflows: ${node.data}`);
-      }
-      for (const word of allowBreaks ? [] : node.data.matchAll(/[\p{L}\p{M}\u200c\u200d]+/gu)) {
-        range.setStart(node, word.index);
-        range.setEnd(node, word.index + word[0].length);
+      if (element.getBoundingClientRect().bottom > box.bottom + 1) found.push(`too tall: ${node.data}`);
+      for (const { 0: word, index } of node.data.matchAll(/[\p{L}\p{M}\p{N}\p{Cf}]+/gu)) {
+        range.setStart(node, index);
+        range.setEnd(node, index + word.length);
+        const { left, right } = range.getBoundingClientRect();
+        if (left < Math.max(0, box.left) - 1 || right > Math.min(innerWidth, box.right) + 1)
+          found.push(`too wide: ${node.data}`);
         const tops = Array.from(range.getClientRects(), (rect) => rect.top);
-        if (Math.max(...tops) - Math.min(...tops) > 8) found.push(`broken: ${word[0]}`);
+        if (!allowBreaks && Math.max(...tops) - Math.min(...tops) > 8) found.push(`broken: ${word}`);
       }
     }
     return found;
@@ -82,15 +75,18 @@ export async function expectTidyLayout(page, stop, { mayBreakWords = false } = {
   expect.soft(faults, stop).toEqual([]);
 }
 
-/** Doubles text as a phone's setting would: not icons, and the tab bar and ring only as far as the app lets them grow. */
+/** Doubles text as a phone's setting would, as far as each text allows. */
 export function doubleTextSize(page) {
   return page.addInitScript(() => {
     new MutationObserver(() => {
       for (const element of document.querySelectorAll('[dir=auto]:not([data-scaled])')) {
-        const { fontSize, lineHeight, fontFamily } = getComputedStyle(element);
+        const { fontSize, lineHeight } = getComputedStyle(element);
         element.dataset.scaled = 'yes';
-        if (fontFamily.includes('ionicons') || element.closest('[role=progressbar]')) continue;
-        const scale = element.closest('[role=tab]') ? 1.15 : 2;
+        // The browser build drops these two props, so they are read from the Text that drew the element.
+        let fiber = Object.entries(element).find(([key]) => key.startsWith('__reactFiber'))[1];
+        while (fiber.return && !fiber.type?.displayName?.startsWith('Text')) fiber = fiber.return;
+        const { allowFontScaling = true, maxFontSizeMultiplier = 2 } = fiber.memoizedProps ?? {};
+        const scale = allowFontScaling ? maxFontSizeMultiplier : 1;
         element.style.fontSize = `${parseFloat(fontSize) * scale}px`;
         element.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
       }

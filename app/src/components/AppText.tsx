@@ -5,6 +5,9 @@ import { fontFamily } from '../i18n/fonts';
 import { useTexts } from '../i18n/texts';
 import { colors, typeScale, type ColorName } from '../theme';
 
+// Display text is large already. Scaled further, one word would outgrow the screen.
+const MAX_DISPLAY_SCALE = 1.5;
+
 interface Props extends TextProps {
   size?: keyof typeof typeScale;
   color?: ColorName;
@@ -16,7 +19,13 @@ interface Props extends TextProps {
 export function AppText({ size = 'body', color = 'text', bold, language, style, ...rest }: Props): ReactNode {
   const showing = useTexts().language;
   const face = { fontFamily: fontFamily(language ?? showing, bold), color: colors[color] };
-  return <Text {...rest} style={[styles.text, styles[size], face, style]} />;
+  return (
+    <Text
+      maxFontSizeMultiplier={size === 'display' ? MAX_DISPLAY_SCALE : undefined}
+      {...rest}
+      style={[styles.text, styles[size], face, style]}
+    />
+  );
 }
 
 export function Heading({ children }: { children: string }): ReactNode {

@@ -23,6 +23,10 @@ export function showToast(text: string): void {
   AccessibilityInfo.announceForAccessibility(text);
 }
 
+export function hideToast(): void {
+  Toast.hide();
+}
+
 /** Toasts sit just under the header, clear of its back button and of the keyboard. */
 export function ToastHost(): ReactNode {
   const topOffset = useSafeAreaInsets().top + sizes.control + space.md;

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
+import { hideToast } from '../components/toasts';
 import { SaveProgressScreen } from '../features/account/screens/SaveProgressScreen';
 import { SignInScreen } from '../features/account/screens/SignInScreen';
 import { ChecklistScreen } from '../features/checklist/screens/ChecklistScreen';
@@ -44,7 +45,7 @@ function TabScreens(): ReactNode {
 
 export function Navigator(): ReactNode {
   return (
-    <NavigationContainer theme={THEME} documentTitle={{ enabled: false }}>
+    <NavigationContainer theme={THEME} onStateChange={hideToast} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabScreens} />
         <Stack.Screen name="Eligibility" getComponent={() => EligibilityScreen} />

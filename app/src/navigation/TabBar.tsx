@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
@@ -16,12 +16,13 @@ const ICONS = {
   SaveProgress: 'cloud-upload',
 } as const;
 
-// Five labels share one line, so they cannot grow as far as other text.
-const MAX_TEXT_SCALE = 1.15;
+// Five labels just fit this width, so they can grow only as far as the screen is wider.
+const TIGHTEST_WIDTH = 320;
 
 /** Our own bar, because the stock one cuts a long label where this one wraps it. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useTexts();
+  const maxTextScale = Math.max(1, Math.min(useWindowDimensions().width, sizes.content) / TIGHTEST_WIDTH);
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={styles.tabs}>
@@ -41,12 +42,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
               <View style={[styles.pill, isActive && styles.activePill]}>
                 <Icon name={isActive ? ICONS[tab] : `${ICONS[tab]}-outline`} color={colors[color]} />
               </View>
-              <AppText
-                size="caption"
-                color={color}
-                maxFontSizeMultiplier={MAX_TEXT_SCALE}
-                style={styles.label}
-              >
+              <AppText size="caption" color={color} maxFontSizeMultiplier={maxTextScale} style={styles.label}>
                 {t(`tabs.${tab}`)}
               </AppText>
             </Touchable>

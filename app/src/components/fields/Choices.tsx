@@ -5,7 +5,11 @@ import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { layout } from '../layout';
 import { Touchable, type TouchableProps } from '../Touchable';
+import { useIsRoomy } from '../useIsRoomy';
 import { FieldLabel } from './TextField';
+
+// A word of more characters than this would break in a half-width choice.
+const LONGEST_IN_HALF = 12;
 
 export function Choice({
   isChosen,
@@ -46,6 +50,9 @@ export function Choices<Option extends string>({
   chosen,
   onChoose,
 }: Props<Option>): ReactNode {
+  const words = options.flatMap((option) => labelOf(option).split(' '));
+  const isGrid =
+    useIsRoomy() && options.length % 2 === 0 && words.every((word) => word.length <= LONGEST_IN_HALF);
   return (
     <View style={layout.stack}>
       <FieldLabel>{question}</FieldLabel>
@@ -56,6 +63,7 @@ export function Choices<Option extends string>({
             aria-label={labelOf(option)}
             isChosen={option === chosen}
             onPress={() => onChoose(option)}
+            style={isGrid ? styles.half : styles.whole}
           >
             <AppText size="small">{labelOf(option)}</AppText>
           </Choice>
@@ -74,5 +82,7 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     borderRadius: corners.control,
   },
+  half: { flexBasis: '40%' },
+  whole: { flexBasis: '100%' },
   chosen: { borderColor: colors.primary, backgroundColor: colors.tint },
 });

@@ -74,7 +74,8 @@ export const FigureField = memo(function FigureField(props: Props): ReactNode {
     <TextField
       ref={input}
       label={t(`fields.${name}.label`)}
-      hint={kind === 'money' && typeof figure === 'number' ? readBack(t, figure) : t(`fields.${name}.hint`)}
+      hint={t(`fields.${name}.hint`)}
+      reading={kind === 'money' && typeof figure === 'number' ? readBack(t, figure) : undefined}
       error={problem ? figureProblemText(t, name, problem) : conflict}
       prefix={kind === 'money' && !text.includes('₹') ? '₹' : undefined}
       suffix={kind === 'percent' && !text.includes('%') ? '%' : undefined}

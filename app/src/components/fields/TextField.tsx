@@ -12,7 +12,9 @@ import { useFieldFocus } from './useFieldFocus';
 interface Props extends TextInputProps {
   label: string;
   hint?: string;
-  /** Takes the hint's place. */
+  /** What the typed text was understood as, shown above the hint. */
+  reading?: string;
+  /** Takes the place of both. */
   error?: string;
   prefix?: string;
   suffix?: string;
@@ -44,7 +46,8 @@ function FieldError({ text }: { text: string }): ReactNode {
 }
 
 export function TextField(props: Props): ReactNode {
-  const { label, hint, error, prefix, suffix, beside, action, children, onFocus, onBlur, ...input } = props;
+  const { label, hint, reading, error, prefix, suffix, beside, action, children, onFocus, onBlur, ...input } =
+    props;
   const { language } = useTexts();
   const { field, isFocused, setFocused } = useFieldFocus();
 
@@ -64,7 +67,7 @@ export function TextField(props: Props): ReactNode {
           <TextInput
             {...input}
             aria-label={label}
-            accessibilityHint={error ?? hint}
+            accessibilityHint={error ?? reading ?? hint}
             onFocus={(event) => {
               setFocused(true);
               onFocus?.(event);
@@ -83,7 +86,17 @@ export function TextField(props: Props): ReactNode {
         </View>
         {action}
       </View>
-      {error !== undefined ? <FieldError text={error} /> : hint !== undefined && <Hint>{hint}</Hint>}
+      {error !== undefined && <FieldError text={error} />}
+      {error === undefined && hint !== undefined && (
+        <View>
+          {reading !== undefined && (
+            <AppText size="small" color="teal" bold>
+              {reading}
+            </AppText>
+          )}
+          <Hint>{hint}</Hint>
+        </View>
+      )}
       {children}
     </View>
   );

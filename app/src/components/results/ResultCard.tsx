@@ -2,7 +2,7 @@ import type { Gap } from '@bidtayaar/core';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTexts } from '../../i18n/texts';
-import { colors, space, type ColorName } from '../../theme';
+import { corners, space, tones, type Tone } from '../../theme';
 import { gapsText } from '../../wording/problems';
 import { AppText, Hint } from '../AppText';
 import { layout } from '../layout';
@@ -16,7 +16,7 @@ interface Props {
   headline: string | null;
   gaps?: Gap[];
   caption?: string;
-  color?: ColorName;
+  tone?: Tone;
   children?: ReactNode;
 }
 
@@ -25,29 +25,34 @@ export function ResultCard({
   headline,
   gaps = [],
   caption,
-  color = 'primary',
+  tone = 'info',
   children,
 }: Props): ReactNode {
   const { t } = useTexts();
-  const accent = { borderTopColor: colors[headline === null ? 'border' : color] };
+  const { ink, ground } = tones[headline === null ? 'neutral' : tone];
   return (
-    <View testID="result" style={[layout.card, styles.card, accent]}>
-      <View>
+    <View testID="result" style={[layout.card, styles.card]}>
+      <View style={[styles.band, { backgroundColor: ground }]}>
         <AppText role="heading" size="small" color="heading" bold>
           {title}
         </AppText>
         {headline === null ? (
           <AppText color="muted">{gapsText(t, gaps)}</AppText>
         ) : (
-          <AppText size={headline.length > LONG_HEADLINE ? 'title' : 'display'} color={color} bold>
+          <AppText size={headline.length > LONG_HEADLINE ? 'title' : 'display'} bold style={{ color: ink }}>
             {headline}
           </AppText>
         )}
         {headline !== null && caption !== undefined && <Hint>{caption}</Hint>}
       </View>
-      {children}
+      {children && <View style={styles.detail}>{children}</View>}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ card: { borderTopWidth: space.xs, gap: space.sm + space.xs } });
+const INSET = space.sm + space.xs;
+const styles = StyleSheet.create({
+  card: { padding: space.xs },
+  band: { padding: INSET, borderRadius: corners.control },
+  detail: { padding: INSET, gap: INSET },
+});

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, column, space } from '../../theme';
 import { FormScroll } from './FormScroll';
@@ -14,11 +14,17 @@ export function Page({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-/** Actions that stay under the thumb, above the tab bar. */
+/** Actions that stay under the thumb, above the tab bar. They scroll if large text makes them too tall. */
 export function Footer({ children }: { children: ReactNode }): ReactNode {
   return (
     <View style={styles.footer}>
-      <View style={styles.footerContent}>{children}</View>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        alwaysBounceVertical={false}
+        contentContainerStyle={styles.footerContent}
+      >
+        {children}
+      </ScrollView>
     </View>
   );
 }
@@ -44,6 +50,11 @@ export function Screen({ title, isTab, footer, children }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.page },
-  footer: { backgroundColor: colors.surface, borderTopWidth: 1, borderTopColor: colors.border },
+  footer: {
+    maxHeight: '60%',
+    backgroundColor: colors.surface,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
   footerContent: { ...column, paddingHorizontal: space.md, paddingVertical: space.sm, gap: space.sm },
 });

@@ -20,15 +20,15 @@ import { NextToolButton } from '../../components/screen/NextToolButton';
 import { ToolScreen } from '../../components/screen/ToolScreen';
 import { useTexts } from '../../i18n/texts';
 import { useAnswers } from '../../store/hooks';
-import type { ColorName } from '../../theme';
+import type { Tone } from '../../theme';
 import { effortFindings, type Row } from '../../wording/calculators';
 import { MissingInputs } from './MissingInputs';
 
-const VERDICT_COLORS: Record<Verdict, ColorName> = {
+const VERDICT_TONES: Record<Verdict, Tone> = {
   worthExploring: 'good',
   marginal: 'caution',
   notWorthIt: 'error',
-  incomplete: 'muted',
+  incomplete: 'neutral',
 };
 
 function sums(t: TFunction, effort: EffortResult): Row[] {
@@ -64,7 +64,7 @@ export function EffortScreen(): ReactNode {
 
   return (
     <ToolScreen tool="Effort" inputs={inputs} summary={result && headline}>
-      <ResultCard title={t('effort.resultTitle')} headline={headline} color={VERDICT_COLORS[verdict]}>
+      <ResultCard title={t('effort.resultTitle')} headline={headline} tone={VERDICT_TONES[verdict]}>
         {result && verdict !== 'incomplete' ? (
           <>
             <AppText>{t(`effort.because.${verdict}`)}</AppText>

@@ -33,7 +33,7 @@ export function toolResults(texts: Texts, plan: Plan): Record<Tool, string | nul
   const effort = weighEffort(answers);
   return {
     Eligibility:
-      size && toGet.length > 0 ? `${size} · ${t('documents.toGet', { count: toGet.length })}` : size,
+      size && toGet.length > 0 ? `${size}\n${t('documents.toGet', { count: toGet.length })}` : size,
     Revenue: revenue && revenueRange(t, revenue),
     Pricing: pricing && pricingSummary(t, pricing),
     Effort: effort.result && t(`effort.verdict.${effort.verdict}`),

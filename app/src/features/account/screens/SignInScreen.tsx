@@ -49,6 +49,16 @@ export function SignInScreen(): ReactNode {
     setSent({ email: to, resendAt: services.now() + waitSeconds * 1000 });
   }
 
+  async function verify(address: string): Promise<void> {
+    const session = await cloud()
+      .api.verifyCode(address, code)
+      .catch((error: unknown) => {
+        if (failedWith(error, 'code_wrong')) setCode('');
+        throw error;
+      });
+    await begin(session);
+  }
+
   function submitEmail(): void {
     setTried(true);
     if (email) task.run(() => requestCode(email));
@@ -96,7 +106,7 @@ export function SignInScreen(): ReactNode {
         label={t('signIn.verify')}
         busy={task.busy}
         disabled={code.length < CODE_RULES.digits}
-        onPress={() => task.run(async () => begin(await cloud().api.verifyCode(sent.email, code)))}
+        onPress={() => task.run(() => verify(sent.email))}
       />
       <ResendButton
         key={sent.resendAt}

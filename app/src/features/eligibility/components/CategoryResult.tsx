@@ -15,7 +15,7 @@ export function CategoryResult({ eligibility }: { eligibility: Eligibility }): R
       title={t('eligibility.resultTitle')}
       headline={categoryName(texts, category)}
       gaps={gaps}
-      color={category === 'above' ? 'caution' : 'primary'}
+      tone={category === 'above' ? 'caution' : 'info'}
     >
       {category !== 'none' && (
         <>

@@ -10,6 +10,9 @@ import { exactRupees } from '../../../wording/amounts';
 import { categoryName } from '../../../wording/eligibility';
 import { useAdvice } from '../useAdvice';
 
+// Three columns must fit across. The result card gives the owner's own limits at full size.
+const MAX_TEXT_SCALE = 1.3;
+
 export function LimitsTable(): ReactNode {
   const texts = useTexts();
   const { t, legal } = texts;
@@ -20,7 +23,14 @@ export function LimitsTable(): ReactNode {
       <View role="table" aria-label={t('eligibility.limitsTitle')}>
         <View role="row" style={styles.row}>
           {columns.map((name) => (
-            <AppText key={name} role="columnheader" size="caption" color="muted" style={layout.fill}>
+            <AppText
+              key={name}
+              role="columnheader"
+              maxFontSizeMultiplier={MAX_TEXT_SCALE}
+              size="caption"
+              color="muted"
+              style={layout.fill}
+            >
               {name}
             </AppText>
           ))}
@@ -39,6 +49,7 @@ export function LimitsTable(): ReactNode {
                 <AppText
                   key={index}
                   role="cell"
+                  maxFontSizeMultiplier={MAX_TEXT_SCALE}
                   size="small"
                   bold={isOwn}
                   color={isOwn ? 'link' : 'text'}

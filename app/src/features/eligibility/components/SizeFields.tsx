@@ -26,6 +26,7 @@ function ExplainedField({ name, figure, onChange }: ExplainedProps): ReactNode {
       label={question}
       accessibilityHint={t(`fields.${name}.label`)}
       aria-expanded={isOpen}
+      style={styles.toggle}
       onPress={() => setOpen(!isOpen)}
     />
   );
@@ -74,6 +75,7 @@ export function SizeFields({ answers, onChange, exportsTooLarge }: Props): React
           icon="add-circle-outline"
           label={t('eligibility.addExports')}
           onPress={() => setShowsExports(true)}
+          style={styles.addExports}
         />
       )}
     </View>
@@ -81,8 +83,11 @@ export function SizeFields({ answers, onChange, exportsTooLarge }: Props): React
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: space.xs },
-  exports: { paddingVertical: space.sm + space.xs },
+  card: { paddingBottom: space.xs, gap: space.md },
+  // Keeps its full height for the thumb without pushing the label away from its field.
+  toggle: { marginTop: -space.lg, paddingTop: space.lg },
+  addExports: { marginTop: -space.md },
+  exports: { paddingBottom: space.sm + space.xs },
   detail: {
     marginTop: space.sm,
     padding: space.sm + space.xs,

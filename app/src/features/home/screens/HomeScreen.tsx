@@ -1,7 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Heading } from '../../../components/AppText';
 import { IconButton } from '../../../components/Button';
@@ -10,6 +10,7 @@ import { layout } from '../../../components/layout';
 import { Notice } from '../../../components/Notice';
 import { Brand } from '../../../components/screen/Brand';
 import { FormScroll } from '../../../components/screen/FormScroll';
+import { useIsRoomy } from '../../../components/useIsRoomy';
 import { useTexts } from '../../../i18n/texts';
 import { GUIDES, TOOLS } from '../../../navigation/routes';
 import { useSaved } from '../../../store/hooks';
@@ -21,9 +22,6 @@ import { PlanCard } from '../components/PlanCard';
 import { ToolCard } from '../components/ToolCard';
 import { toolResults } from '../toolCards';
 
-// Below this width, in units of the text size, two tiles across would break words.
-const NARROWEST_FOR_TILES = 340;
-
 /** Home alone has a pale top, which needs a dark status bar. */
 function DarkStatusBar(): ReactNode {
   return useIsFocused() && <StatusBar style="dark" />;
@@ -34,11 +32,10 @@ export function HomeScreen(): ReactNode {
   const { t } = texts;
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const { width, fontScale } = useWindowDimensions();
   const plans = useSaved((state) => state.plans);
   const plan = useSaved(activePlan);
   const results = toolResults(texts, plan);
-  const isTile = width / fontScale >= NARROWEST_FOR_TILES;
+  const isTile = useIsRoomy();
 
   return (
     <View style={[layout.fill, { paddingTop: insets.top }]}>
