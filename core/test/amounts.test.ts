@@ -131,6 +131,11 @@ test('any amount printed in full reads back exactly', () => {
   );
 });
 
+test('a figure that a field reopens with can be edited digit by digit', () => {
+  const text = figureText('turnover', lakh(90));
+  expect([text.slice(0, -1), `${text}0`].map(read)).toEqual([9e5, 9e7]);
+});
+
 test('formats', () => {
   expect(formatRupees(crore(2.5) + 100)).toBe('₹2,50,00,001');
   expect(formatRupees(29661)).toBe('₹296.61');

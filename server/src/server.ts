@@ -1,7 +1,7 @@
 import { SYNC_LIMITS } from '@bidtayaar/core/api';
 import cors from '@fastify/cors';
 import { sql } from 'drizzle-orm';
-import { fastify } from 'fastify';
+import { fastify, LogController } from 'fastify';
 import { accountRoutes } from './account/routes';
 import { authRoutes } from './auth/routes';
 import { requireSession } from './auth/sessions';
@@ -26,7 +26,7 @@ export async function startServer(settings: Settings, now: () => Date = () => ne
   const app = fastify({
     logger: { level: settings.logLevel },
     // A request line would hold Google's one-time code, and the caller's address.
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: SYNC_LIMITS.bodyBytes,
     requestTimeout: MINUTE,
     trustProxy: settings.trustProxy,

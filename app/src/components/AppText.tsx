@@ -1,6 +1,6 @@
 import type { Language } from '@bidtayaar/core';
 import type { ReactNode } from 'react';
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 import { fontFamily } from '../i18n/fonts';
 import { useTexts } from '../i18n/texts';
 import { colors, typeScale, type ColorName } from '../theme';
@@ -16,14 +16,35 @@ interface Props extends TextProps {
   language?: Language;
 }
 
+const textStyles = new Map<string, TextStyle>();
+
+/** Text is most of every screen, so each look is made once. */
+function textStyle(size: keyof typeof typeScale, color: ColorName, family: string): TextStyle {
+  const key = size + color + family;
+  const style =
+    textStyles.get(key) ??
+    StyleSheet.create({
+      text: {
+        ...typeScale[size],
+        color: colors[color],
+        fontFamily: family,
+        flexShrink: 1,
+        minWidth: 0,
+        maxWidth: '100%',
+      },
+    }).text;
+  textStyles.set(key, style);
+  return style;
+}
+
 export function AppText({ size = 'body', color = 'text', bold, language, style, ...rest }: Props): ReactNode {
   const showing = useTexts().language;
-  const face = { fontFamily: fontFamily(language ?? showing, bold), color: colors[color] };
+  const look = textStyle(size, color, fontFamily(language ?? showing, bold));
   return (
     <Text
       maxFontSizeMultiplier={size === 'display' ? MAX_DISPLAY_SCALE : undefined}
       {...rest}
-      style={[styles.text, styles[size], face, style]}
+      style={style ? [look, style] : look}
     />
   );
 }
@@ -43,5 +64,3 @@ export function Hint({ children }: { children: string }): ReactNode {
     </AppText>
   );
 }
-
-const styles = StyleSheet.create({ ...typeScale, text: { flexShrink: 1, minWidth: 0, maxWidth: '100%' } });

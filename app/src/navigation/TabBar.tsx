@@ -19,35 +19,43 @@ const ICONS = {
 // Five labels just fit this width, so they can grow only as far as the screen is wider.
 const TIGHTEST_WIDTH = 320;
 
-/** Our own bar, because the stock one cuts a long label where this one wraps it. */
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+interface ItemProps {
+  tab: Tab;
+  isActive: boolean;
+  navigation: BottomTabBarProps['navigation'];
+}
+
+function TabItem({ tab, isActive, navigation }: ItemProps): ReactNode {
   const { t } = useTexts();
   const maxTextScale = Math.max(1, Math.min(useWindowDimensions().width, sizes.content) / TIGHTEST_WIDTH);
+  const label = t(`tabs.${tab}`);
+  const color = isActive ? 'link' : 'muted';
+  return (
+    <Touchable
+      role="tab"
+      aria-label={label}
+      aria-selected={isActive}
+      onPress={() => navigation.navigate(tab)}
+      style={styles.tab}
+    >
+      <View style={[styles.pill, isActive && styles.activePill]}>
+        <Icon name={isActive ? ICONS[tab] : `${ICONS[tab]}-outline`} color={colors[color]} />
+      </View>
+      <AppText size="caption" color={color} maxFontSizeMultiplier={maxTextScale} style={styles.label}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+/** Our own bar, because the stock one cuts a long label where this one wraps it. */
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={styles.tabs}>
-        {state.routes.map((route, index) => {
-          const tab = route.name as Tab;
-          const isActive = index === state.index;
-          const color = isActive ? 'link' : 'muted';
-          return (
-            <Touchable
-              key={tab}
-              role="tab"
-              aria-label={t(`tabs.${tab}`)}
-              aria-selected={isActive}
-              onPress={() => navigation.navigate(tab)}
-              style={styles.tab}
-            >
-              <View style={[styles.pill, isActive && styles.activePill]}>
-                <Icon name={isActive ? ICONS[tab] : `${ICONS[tab]}-outline`} color={colors[color]} />
-              </View>
-              <AppText size="caption" color={color} maxFontSizeMultiplier={maxTextScale} style={styles.label}>
-                {t(`tabs.${tab}`)}
-              </AppText>
-            </Touchable>
-          );
-        })}
+        {state.routes.map(({ name }, index) => (
+          <TabItem key={name} tab={name as Tab} isActive={index === state.index} navigation={navigation} />
+        ))}
       </View>
     </View>
   );

@@ -1,5 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
 import { useStore } from 'zustand';
+import { AfterFirstPaint } from '../components/AfterFirstPaint';
 import { Button } from '../components/Button';
 import { ProblemScreen } from '../components/screen/ProblemScreen';
 import { ToastHost } from '../components/toasts';
@@ -39,7 +40,9 @@ export function Shell(): ReactNode {
         {hasAccount && <AccountHost />}
       </CrashBoundary>
       <StorageNotices />
-      <ToastHost />
+      <AfterFirstPaint>
+        <ToastHost />
+      </AfterFirstPaint>
     </>
   );
 }

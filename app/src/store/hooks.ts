@@ -1,4 +1,4 @@
-import { answersOf, setAnswers, type Answers, type Section } from '@bidtayaar/core';
+import { answersOf, type Answers, type Section } from '@bidtayaar/core';
 import { NavigationContext } from '@react-navigation/native';
 import { createContext, useCallback, useContext, useSyncExternalStore } from 'react';
 import type { Runtime } from './runtime';
@@ -32,15 +32,7 @@ export function useSaved<Value>(select: (state: State) => Value): Value {
   return useSyncExternalStore(subscribe, () => select(store.getState()));
 }
 
-/** One section of the plan that is showing, and the function that changes it. */
-export function useAnswers<Kind extends Section>(
-  section: Kind,
-): [Answers[Kind], (change: Partial<Answers[Kind]>) => void] {
-  const { editPlan } = useRuntime();
-  const answers = useSaved((state) => answersOf(activePlan(state))[section]);
-  const change = useCallback(
-    (values: Partial<Answers[Kind]>) => editPlan(setAnswers(section, values)),
-    [editPlan, section],
-  );
-  return [answers, change];
+/** One section of the plan that is showing. */
+export function useAnswers<Kind extends Section>(section: Kind): Answers[Kind] {
+  return useSaved((state) => answersOf(activePlan(state))[section]);
 }

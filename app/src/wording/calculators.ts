@@ -32,12 +32,6 @@ export function revenueFindings({ t, legal }: Texts, revenue: Revenue): Findings
   };
 }
 
-/** The target price or, since it matters more, the loss that the quote would bring. */
-export function pricingSummary(t: TFunction, { targetPrice, quote }: Pricing): string {
-  if (quote?.isLoss) return `${t('pricing.marginAtQuote')}: ${formatPercent(quote.marginPct)}`;
-  return `${t('pricing.targetPrice')}: ${formatRupees(targetPrice)}`;
-}
-
 export function pricingFindings(t: TFunction, { cost, gst, quote }: Pricing): Findings {
   const findings: Findings = { rows: [[t('pricing.cost'), formatRupees(cost)]], warnings: [], notes: [] };
   const { rows, warnings, notes } = findings;

@@ -79,10 +79,11 @@ export function readFigure(
   return { figure, problem: value !== 'tooLarge' && containsIdentifier(typed) ? 'identifier' : value };
 }
 
-/** The text that a field opens with. */
+/** The text that a field opens with. It has no commas, which adding or removing a digit would misplace. */
 export function figureText(name: FigureName, figure: Figure): string {
   if (typeof figure !== 'number') return figure?.unreadable ?? '';
-  return FIGURE_RULES[name].kind === 'money' ? formatRupees(figure).slice(1) : formatNumber(figure);
+  const format = FIGURE_RULES[name].kind === 'money' ? formatRupees : formatNumber;
+  return format(figure).replace(/[₹,]/g, '');
 }
 
 export function figureSchema(name: FigureName): v.GenericSchema<Figure> {

@@ -1,3 +1,4 @@
+import type { Figure, FigureName } from '../amounts/figures';
 import { revise } from './newestWins';
 import type { PlanRecord, RecordData, RecordKind, RecordOf } from './records';
 import { ORDER_GAP, SEEDED_STEPS } from './steps';
@@ -120,6 +121,19 @@ export function setAnswers<Kind extends Section>(section: Kind, change: Partial<
     const data = { ...answersOf(plan)[section], ...change, ...ownFigures };
     return [revise<Section>(plan[section], data, now) as PlanRecord];
   };
+}
+
+function sectionOf(name: FigureName): Section {
+  return (['revenue', 'pricing', 'effort'] as const).find((section) => name in BLANK[section]) ?? 'plan';
+}
+
+export function figureOf(plan: Plan, name: FigureName): Figure {
+  const figures: Partial<Record<FigureName, Figure>> = answersOf(plan)[sectionOf(name)];
+  return figures[name] ?? null;
+}
+
+export function setFigure(name: FigureName, figure: Figure): PlanEdit {
+  return setAnswers(sectionOf(name), { [name]: figure });
 }
 
 /** Whether the owner has put anything at all into a plan. */

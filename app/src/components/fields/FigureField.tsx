@@ -1,15 +1,19 @@
 import {
   FIGURE_RULES,
+  figureOf,
   figureText,
+  setFigure,
   readFigure,
   withUnitWord,
   type Figure,
   type FigureName,
   type FigureProblem,
 } from '@bidtayaar/core';
-import { memo, useContext, useEffect, useRef, useState, type ReactNode } from 'react';
+import { useContext, useEffect, useRef, useState, type ReactNode } from 'react';
 import type { TextInput } from 'react-native';
 import { useTexts } from '../../i18n/texts';
+import { useRuntime, useSaved } from '../../store/hooks';
+import { activePlan } from '../../store/state';
 import { readBack } from '../../wording/amounts';
 import { figureProblemText } from '../../wording/problems';
 import { Tag } from '../Tag';
@@ -21,8 +25,6 @@ const SHOWN_AT_ONCE: FigureProblem[] = ['empty', 'negative', 'tooLarge', 'tooLon
 
 interface Props {
   name: FigureName;
-  figure: Figure;
-  onChange(change: Partial<Record<FigureName, Figure>>): void;
   isOptional?: boolean;
   /** An error that comes from how this figure stands to another. */
   conflict?: string;
@@ -30,9 +32,10 @@ interface Props {
   autoFocus?: boolean;
 }
 
-/** A field for an amount, count or percentage. It leaves typed text alone and reads the value back under it. */
-export const FigureField = memo(function FigureField(props: Props): ReactNode {
-  const { name, figure, onChange, isOptional, conflict, beside, autoFocus } = props;
+/** The field for one of the plan's figures. It leaves typed text alone and reads the value back under it. */
+export function FigureField({ name, isOptional, conflict, beside, autoFocus }: Props): ReactNode {
+  const { editPlan } = useRuntime();
+  const figure = useSaved((state) => figureOf(activePlan(state), name));
   const { t } = useTexts();
   const lastField = useContext(LastFieldContext);
   const input = useRef<TextInput>(null);
@@ -53,7 +56,7 @@ export const FigureField = memo(function FigureField(props: Props): ReactNode {
     const reading = readFigure(name, next);
     setTyped({ text: next, figure: reading.figure });
     setStage('typing');
-    onChange({ [name]: reading.figure });
+    editPlan(setFigure(name, reading.figure));
   }
 
   function addUnit(word: string): void {
@@ -92,4 +95,4 @@ export const FigureField = memo(function FigureField(props: Props): ReactNode {
       {kind === 'money' && lastField.name === name && <UnitChips onPick={addUnit} />}
     </TextField>
   );
-});
+}

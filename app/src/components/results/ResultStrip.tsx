@@ -2,15 +2,31 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTexts } from '../../i18n/texts';
+import type { Tool } from '../../navigation/routes';
+import { useSaved } from '../../store/hooks';
+import { activePlan } from '../../store/state';
 import { colors, column, space } from '../../theme';
+import { toolSummary } from '../../wording/summaries';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { layout } from '../layout';
 import { Touchable } from '../Touchable';
+import { useAnnouncement } from '../useAnnouncement';
 
-export function ResultStrip({ summary, onPress }: { summary: string; onPress(): void }): ReactNode {
-  const { t } = useTexts();
+interface Props {
+  tool: Tool;
+  isShown: boolean;
+  onPress(): void;
+}
+
+/** The result in brief. Shown or not, it announces each new result to a screen reader. */
+export function ResultStrip({ tool, isShown, onPress }: Props): ReactNode {
+  const texts = useTexts();
+  const { t } = texts;
   const insets = useSafeAreaInsets();
+  const summary = useSaved((state) => toolSummary(texts, activePlan(state), tool));
+  useAnnouncement(summary);
+  if (!isShown || summary === null) return null;
   return (
     <View style={[styles.strip, { paddingBottom: insets.bottom }]}>
       <Touchable

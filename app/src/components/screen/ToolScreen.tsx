@@ -7,7 +7,6 @@ import { space } from '../../theme';
 import { UnitChipsProvider } from '../fields/UnitChips';
 import { layout } from '../layout';
 import { ResultStrip } from '../results/ResultStrip';
-import { useAnnouncement } from '../useAnnouncement';
 import { FormScroll, type Scroller } from './FormScroll';
 import { Header } from './Header';
 import { Page } from './Screen';
@@ -18,20 +17,17 @@ const HEADLINE_HEIGHT = 84;
 interface Props {
   tool: Tool;
   inputs: ReactNode;
-  /** The result in a few words, or null while there is none. */
-  summary: string | null;
   /** The result card, then anything that follows it. */
   children: ReactNode;
 }
 
 /** Fields, then a result that follows each keystroke. While it is out of sight below, a strip leads to it. */
-export function ToolScreen({ tool, inputs, summary, children }: Props): ReactNode {
+export function ToolScreen({ tool, inputs, children }: Props): ReactNode {
   const { t } = useTexts();
   const insets = useSafeAreaInsets();
   const scroller = useRef<Scroller>(null);
   const geometry = useRef({ resultTop: 0, offset: 0, height: Infinity });
   const [isResultBelow, setResultBelow] = useState(false);
-  useAnnouncement(summary);
 
   function measure(change: Partial<typeof geometry.current>): void {
     const { resultTop, offset, height } = Object.assign(geometry.current, change);
@@ -59,7 +55,7 @@ export function ToolScreen({ tool, inputs, summary, children }: Props): ReactNod
           </View>
           {children}
         </FormScroll>
-        {isResultBelow && summary !== null && <ResultStrip summary={summary} onPress={showResult} />}
+        <ResultStrip tool={tool} isShown={isResultBelow} onPress={showResult} />
       </View>
     </Page>
   );

@@ -46,40 +46,49 @@ function sums(t: TFunction, effort: EffortResult): Row[] {
   ];
 }
 
+function EffortResult(): ReactNode {
+  const { t } = useTexts();
+  const effort = weighEffort({
+    revenue: useAnswers('revenue'),
+    pricing: useAnswers('pricing'),
+    effort: useAnswers('effort'),
+  });
+  const { verdict, result } = effort;
+  return (
+    <ResultCard
+      title={t('effort.resultTitle')}
+      headline={t(`effort.verdict.${verdict}`)}
+      tone={VERDICT_TONES[verdict]}
+    >
+      {result && verdict !== 'incomplete' ? (
+        <>
+          <AppText>{t(`effort.because.${verdict}`)}</AppText>
+          <AppText size="small" color="heading" bold>
+            {t('effort.netTitle')}
+          </AppText>
+          <CaseBars {...result.net} />
+          <FindingsList {...effortFindings(t, result)} />
+          <Working sums={() => sums(t, result)} />
+        </>
+      ) : (
+        <MissingInputs {...effort} />
+      )}
+    </ResultCard>
+  );
+}
+
 export function EffortScreen(): ReactNode {
   const { t } = useTexts();
-  const [revenue] = useAnswers('revenue');
-  const [pricing] = useAnswers('pricing');
-  const [input, change] = useAnswers('effort');
-  const effort = weighEffort({ revenue, pricing, effort: input });
-  const { verdict, result } = effort;
-  const headline = t(`effort.verdict.${verdict}`);
-
   const inputs = (
     <Card title={t('effort.timeTitle')}>
-      <FigureField name="hoursMonthly" figure={input.hoursMonthly} onChange={change} />
-      <FigureField name="hourlyValue" figure={input.hourlyValue} onChange={change} />
+      <FigureField name="hoursMonthly" />
+      <FigureField name="hourlyValue" />
     </Card>
   );
 
   return (
-    <ToolScreen tool="Effort" inputs={inputs} summary={result && headline}>
-      <ResultCard title={t('effort.resultTitle')} headline={headline} tone={VERDICT_TONES[verdict]}>
-        {result && verdict !== 'incomplete' ? (
-          <>
-            <AppText>{t(`effort.because.${verdict}`)}</AppText>
-            <AppText size="small" color="heading" bold>
-              {t('effort.netTitle')}
-            </AppText>
-            <CaseBars {...result.net} />
-            <FindingsList {...effortFindings(t, result)} />
-            <Working sums={() => sums(t, result)} />
-          </>
-        ) : (
-          <MissingInputs {...effort} />
-        )}
-      </ResultCard>
-      <NextToolButton after="Effort" />
+    <ToolScreen tool="Effort" inputs={inputs}>
+      <EffortResult /> <NextToolButton after="Effort" />
     </ToolScreen>
   );
 }

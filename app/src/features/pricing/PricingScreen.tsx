@@ -1,6 +1,7 @@
 import { formatNumber, formatPercent, formatRupees, workOutPricing, type Pricing } from '@bidtayaar/core';
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
+import { AfterFirstPaint } from '../../components/AfterFirstPaint';
 import { Card } from '../../components/Card';
 import { FigureField } from '../../components/fields/FigureField';
 import { FindingsList } from '../../components/results/FindingsList';
@@ -10,7 +11,7 @@ import { NextToolButton } from '../../components/screen/NextToolButton';
 import { ToolScreen } from '../../components/screen/ToolScreen';
 import { useTexts } from '../../i18n/texts';
 import { useAnswers } from '../../store/hooks';
-import { pricingFindings, pricingSummary, type Row } from '../../wording/calculators';
+import { pricingFindings, type Row } from '../../wording/calculators';
 
 function sums(t: TFunction, pricing: Pricing): Row[] {
   const { gst, quote } = pricing;
@@ -48,42 +49,48 @@ function sums(t: TFunction, pricing: Pricing): Row[] {
   return rows;
 }
 
+function PricingResult(): ReactNode {
+  const { t } = useTexts();
+  const { result, gaps } = workOutPricing(useAnswers('pricing'));
+  return (
+    <ResultCard
+      title={t('pricing.targetPrice')}
+      headline={result && formatRupees(result.targetPrice)}
+      caption={t('pricing.beforeGst')}
+      gaps={gaps}
+    >
+      {result && (
+        <>
+          <FindingsList {...pricingFindings(t, result)} />
+          <Working sums={() => sums(t, result)} />
+        </>
+      )}
+    </ResultCard>
+  );
+}
+
 export function PricingScreen(): ReactNode {
   const { t } = useTexts();
-  const [input, change] = useAnswers('pricing');
-  const { result, gaps } = workOutPricing(input);
-
   const inputs = (
     <>
       <Card title={t('pricing.costsTitle')}>
-        <FigureField name="fixedCostMonthly" figure={input.fixedCostMonthly} onChange={change} />
-        <FigureField name="unitsMonthly" figure={input.unitsMonthly} onChange={change} />
-        <FigureField name="variableCostUnit" figure={input.variableCostUnit} onChange={change} />
+        <FigureField name="fixedCostMonthly" />
+        <FigureField name="unitsMonthly" />
+        <FigureField name="variableCostUnit" />
       </Card>
       <Card title={t('pricing.priceTitle')}>
-        <FigureField name="targetMarginPct" figure={input.targetMarginPct} onChange={change} />
-        <FigureField name="competitorQuote" figure={input.competitorQuote} onChange={change} isOptional />
-        <FigureField name="gstRatePct" figure={input.gstRatePct} onChange={change} isOptional />
+        <FigureField name="targetMarginPct" />
+        <FigureField name="competitorQuote" isOptional />
+        <FigureField name="gstRatePct" isOptional />
       </Card>
     </>
   );
 
   return (
-    <ToolScreen tool="Pricing" inputs={inputs} summary={result && pricingSummary(t, result)}>
-      <ResultCard
-        title={t('pricing.targetPrice')}
-        headline={result && formatRupees(result.targetPrice)}
-        caption={t('pricing.beforeGst')}
-        gaps={gaps}
-      >
-        {result && (
-          <>
-            <FindingsList {...pricingFindings(t, result)} />
-            <Working sums={() => sums(t, result)} />
-          </>
-        )}
-      </ResultCard>
-      <NextToolButton after="Pricing" />
+    <ToolScreen tool="Pricing" inputs={inputs}>
+      <AfterFirstPaint>
+        <PricingResult /> <NextToolButton after="Pricing" />
+      </AfterFirstPaint>
     </ToolScreen>
   );
 }

@@ -1,13 +1,16 @@
 import {
+  answersOf,
   CASES,
   estimateRevenue,
   formatNumber,
   formatRupees,
   formatWholeRupees,
+  setAnswers,
   type Revenue,
 } from '@bidtayaar/core';
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
+import { AfterFirstPaint } from '../../components/AfterFirstPaint';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { CaseBars } from '../../components/results/CaseBars';
@@ -17,7 +20,8 @@ import { Working } from '../../components/results/Working';
 import { NextToolButton } from '../../components/screen/NextToolButton';
 import { ToolScreen } from '../../components/screen/ToolScreen';
 import { useTexts } from '../../i18n/texts';
-import { useAnswers } from '../../store/hooks';
+import { useAnswers, useRuntime, useSaved } from '../../store/hooks';
+import { activePlan } from '../../store/state';
 import { revenueFindings, revenueRange, type Row } from '../../wording/calculators';
 import { CaseFields } from './CaseFields';
 
@@ -31,55 +35,56 @@ function sums(t: TFunction, revenue: Revenue): Row[] {
   });
 }
 
-export function RevenueScreen(): ReactNode {
+function RevenueResult(): ReactNode {
   const texts = useTexts();
   const { t } = texts;
-  const [input, change] = useAnswers('revenue');
+  const input = useAnswers('revenue');
   const { result, gaps } = estimateRevenue(input);
-  const range = result && revenueRange(t, result);
+  return (
+    <ResultCard
+      title={t('revenue.resultTitle')}
+      headline={result && revenueRange(t, result)}
+      gaps={gaps}
+      caption={input.isDefault ? t('common.example') : undefined}
+    >
+      {result && (
+        <>
+          <CaseBars cautious={result.cautious.annual} optimistic={result.optimistic.annual} />
+          <FindingsList {...revenueFindings(texts, result)} />
+          <Working sums={() => sums(t, result)} />
+        </>
+      )}
+    </ResultCard>
+  );
+}
 
+export function RevenueScreen(): ReactNode {
+  const { t } = useTexts();
+  const { editPlan } = useRuntime();
+  const isExample = useSaved((state) => answersOf(activePlan(state)).revenue.isDefault);
   const inputs = (
     <>
-      {input.isDefault && (
+      {isExample && (
         <Notice text={t('revenue.examples')}>
           <Button
             look="link"
             icon="checkmark"
             label={t('revenue.accept')}
-            onPress={() => change({ isDefault: false })}
+            onPress={() => editPlan(setAnswers('revenue', { isDefault: false }))}
           />
         </Notice>
       )}
       {CASES.map((which) => (
-        <CaseFields
-          key={which}
-          which={which}
-          orderValue={input[`${which}OrderValue`]}
-          orders={input[`${which}OrdersPerMonth`]}
-          isExample={input.isDefault}
-          onChange={change}
-        />
+        <CaseFields key={which} which={which} isExample={isExample} />
       ))}
     </>
   );
-
   return (
-    <ToolScreen tool="Revenue" inputs={inputs} summary={range}>
-      <ResultCard
-        title={t('revenue.resultTitle')}
-        headline={range}
-        gaps={gaps}
-        caption={input.isDefault ? t('common.example') : undefined}
-      >
-        {result && (
-          <>
-            <CaseBars cautious={result.cautious.annual} optimistic={result.optimistic.annual} />
-            <FindingsList {...revenueFindings(texts, result)} />
-            <Working sums={() => sums(t, result)} />
-          </>
-        )}
-      </ResultCard>
-      <NextToolButton after="Revenue" />
+    <ToolScreen tool="Revenue" inputs={inputs}>
+      <AfterFirstPaint>
+        <RevenueResult />
+        <NextToolButton after="Revenue" />
+      </AfterFirstPaint>
     </ToolScreen>
   );
 }

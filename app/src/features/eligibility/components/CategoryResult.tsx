@@ -1,14 +1,15 @@
-import type { Eligibility } from '@bidtayaar/core';
 import type { ReactNode } from 'react';
 import { AppText, Hint } from '../../../components/AppText';
 import { ResultCard } from '../../../components/results/ResultCard';
 import { useTexts } from '../../../i18n/texts';
 import { categoryName, categoryReasons, measureName } from '../../../wording/eligibility';
+import { useAdvice } from '../useAdvice';
 import { Gauge } from './Gauge';
 
-export function CategoryResult({ eligibility }: { eligibility: Eligibility }): ReactNode {
+export function CategoryResult(): ReactNode {
   const texts = useTexts();
   const { t } = texts;
+  const eligibility = useAdvice((advice) => advice);
   const { category, gaps, standings } = eligibility;
   return (
     <ResultCard

@@ -1,4 +1,3 @@
-import type { Figure, PlanData } from '@bidtayaar/core';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
@@ -7,16 +6,9 @@ import { layout } from '../../../components/layout';
 import { Points } from '../../../components/Points';
 import { useTexts } from '../../../i18n/texts';
 import { colors, corners, space } from '../../../theme';
+import { useAdvice } from '../useAdvice';
 
-type OnChange = (change: Partial<PlanData>) => void;
-
-interface ExplainedProps {
-  name: 'investment' | 'turnover';
-  figure: Figure;
-  onChange: OnChange;
-}
-
-function ExplainedField({ name, figure, onChange }: ExplainedProps): ReactNode {
+function ExplainedField({ name }: { name: 'investment' | 'turnover' }): ReactNode {
   const { t } = useTexts();
   const [isOpen, setOpen] = useState(false);
   const question = t('eligibility.whatCounts');
@@ -32,7 +24,7 @@ function ExplainedField({ name, figure, onChange }: ExplainedProps): ReactNode {
   );
   return (
     <View>
-      <FigureField name={name} figure={figure} onChange={onChange} beside={toggle} />
+      <FigureField name={name} beside={toggle} />
       {isOpen && (
         <View style={styles.detail}>
           <Points points={t(`eligibility.counts.${name}`).split('\n')} />
@@ -42,30 +34,26 @@ function ExplainedField({ name, figure, onChange }: ExplainedProps): ReactNode {
   );
 }
 
-interface Props {
-  answers: PlanData;
-  onChange: OnChange;
-  exportsTooLarge: boolean;
-}
-
-export function SizeFields({ answers, onChange, exportsTooLarge }: Props): ReactNode {
+export function SizeFields(): ReactNode {
   const { t } = useTexts();
+  const { hasExports, exportsTooLarge } = useAdvice((advice) => ({
+    hasExports: advice.exports !== null,
+    exportsTooLarge: advice.exportsExceedTurnover,
+  }));
   // Once shown, the field stays, even while its text is cleared.
   const [showsExports, setShowsExports] = useState(false);
-  if (answers.exports !== null && !showsExports) setShowsExports(true);
+  if (hasExports && !showsExports) setShowsExports(true);
 
   return (
     <View style={[layout.card, styles.card]}>
-      <ExplainedField name="investment" figure={answers.investment} onChange={onChange} />
-      <ExplainedField name="turnover" figure={answers.turnover} onChange={onChange} />
+      <ExplainedField name="investment" />
+      <ExplainedField name="turnover" />
       {showsExports ? (
         <View style={styles.exports}>
           <FigureField
             name="exports"
             isOptional
-            autoFocus={answers.exports === null}
-            figure={answers.exports}
-            onChange={onChange}
+            autoFocus={!hasExports}
             conflict={exportsTooLarge ? t('eligibility.exportsTooLarge') : undefined}
           />
         </View>

@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AfterFirstPaint } from '../../../components/AfterFirstPaint';
 import { Heading } from '../../../components/AppText';
 import { IconButton } from '../../../components/Button';
 import { ExpiredNotice } from '../../../components/ExpiredNotice';
@@ -20,7 +21,7 @@ import { planName } from '../../../wording/plans';
 import { NextStepBanner } from '../components/NextStepBanner';
 import { PlanCard } from '../components/PlanCard';
 import { ToolCard } from '../components/ToolCard';
-import { toolResults } from '../toolCards';
+import { cardResult } from '../toolCards';
 
 /** Home alone has a pale top, which needs a dark status bar. */
 function DarkStatusBar(): ReactNode {
@@ -34,7 +35,6 @@ export function HomeScreen(): ReactNode {
   const insets = useSafeAreaInsets();
   const plans = useSaved((state) => state.plans);
   const plan = useSaved(activePlan);
-  const results = toolResults(texts, plan);
   const isTile = useIsRoomy();
 
   return (
@@ -57,11 +57,13 @@ export function HomeScreen(): ReactNode {
         <Heading>{t('home.yourTools')}</Heading>
         <View style={styles.tiles}>
           {TOOLS.map((tool) => (
-            <ToolCard key={tool} screen={tool} result={results[tool]} isTile={isTile} />
+            <ToolCard key={tool} screen={tool} result={cardResult(texts, plan, tool)} isTile={isTile} />
           ))}
-          {GUIDES.map((guide) => (
-            <ToolCard key={guide} screen={guide} isTile={isTile} />
-          ))}
+          <AfterFirstPaint>
+            {GUIDES.map((guide) => (
+              <ToolCard key={guide} screen={guide} isTile={isTile} />
+            ))}
+          </AfterFirstPaint>
         </View>
       </FormScroll>
     </View>

@@ -6,17 +6,17 @@ import { GUIDES, TOOLS } from '../../../navigation/routes';
 import { useSaved } from '../../../store/hooks';
 import { activePlan } from '../../../store/state';
 import { ToolCard } from '../components/ToolCard';
-import { toolResults } from '../toolCards';
+import { cardResult } from '../toolCards';
 
 export function ToolsScreen(): ReactNode {
   const texts = useTexts();
   const { t } = texts;
-  const results = toolResults(texts, useSaved(activePlan));
+  const plan = useSaved(activePlan);
   return (
     <Screen title={t('tabs.Tools')} isTab>
       <Hint>{t('tools.intro')}</Hint>
       {TOOLS.map((tool) => (
-        <ToolCard key={tool} screen={tool} result={results[tool]} />
+        <ToolCard key={tool} screen={tool} result={cardResult(texts, plan, tool)} />
       ))}
       <Heading>{t('home.guides')}</Heading>
       {GUIDES.map((guide) => (
