@@ -158,12 +158,12 @@ test('short forms never overstate, and say when they are not exact', () => {
 });
 
 test.each([
-  ['2', '2 crore'],
-  ['2 lakh', '2 crore'],
-  ['2.5L', '2.5 crore'],
-  ['२ ', '२ crore'],
+  ['2', '2 crore '],
+  ['2 lakh', '2 crore '],
+  ['2.5L', '2.5 crore '],
+  ['२ ', '२ crore '],
   ['', ''],
-  ['2 rupees', '2 crore rupees'],
+  ['2 rupees', '2 crore rupees '],
 ])('the Crore chip turns "%s" into "%s"', (typed, expected) =>
   expect(withUnitWord(typed, 'crore')).toBe(expected),
 );

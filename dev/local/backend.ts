@@ -1,7 +1,9 @@
 import { startServer } from '@bidtayaar/server/src/server';
 import { readSettings } from '@bidtayaar/server/src/settings';
 import { randomUUID } from 'node:crypto';
-import { LOOPBACK } from './addresses';
+import { once } from 'node:events';
+import { createServer, type AddressInfo } from 'node:net';
+import { localUrl, LOOPBACK } from './addresses';
 import { startGoogleStandIn, type GoogleStandIn } from './googleStandIn';
 import { startInbox, type Mail } from './inbox';
 
@@ -35,20 +37,32 @@ export function localSettings(databaseUrl: string, smtpUrl: string): Record<stri
   };
 }
 
+/** The port must be known before the server starts, since Google's callback address names it. */
+async function freePort(): Promise<number> {
+  const probe = createServer().listen(0, LOOPBACK);
+  await once(probe, 'listening');
+  const { port } = probe.address() as AddressInfo;
+  await once(probe.close(), 'close');
+  return port;
+}
+
 /** The real server on loopback, with a local inbox and Google stand-in handed to it. */
 export async function startBackend({
   databaseUrl,
   previewUrl,
   receiveMail,
-  port = 0,
   now,
+  ...options
 }: Options): Promise<Backend> {
+  const port = options.port ?? (await freePort());
   const [inbox, standIn] = await Promise.all([startInbox(receiveMail), startGoogleStandIn()]);
   const env = localSettings(databaseUrl, inbox.url);
-  const google = { ...standIn.settings, appUrl: previewUrl, callbackUrl: '' };
+  const google = {
+    ...standIn.settings,
+    appUrl: previewUrl,
+    callbackUrl: `${localUrl(port)}/auth/google/callback`,
+  };
   const server = await startServer({ ...readSettings(env), port, google, corsOrigins: [previewUrl] }, now);
-  // Known only now, when the port was left to the system.
-  google.callbackUrl = `${server.url}/auth/google/callback`;
 
   return {
     url: server.url,

@@ -43,6 +43,13 @@ export async function startServer(settings: Settings, now: () => Date = () => ne
     await chores.stop();
     await db.$client.end();
   });
+  app.addHook('onSend', (_request, reply, _payload, done) => {
+    // A phone's HTTP cache would otherwise keep plans and contact details past a wipe.
+    reply.header('cache-control', 'no-store');
+    // A connection that was busy when closing began would be kept alive, and hold the server open.
+    if (!app.server.listening) reply.header('connection', 'close');
+    done();
+  });
   handleErrors(app);
   if (settings.corsOrigins) {
     await app.register(cors, { origin: settings.corsOrigins, methods: ['GET', 'POST', 'PUT', 'DELETE'] });

@@ -145,6 +145,17 @@ export class Phone {
       );
   }
 
+  scrollSteps(distance) {
+    return this.page
+      .getByTestId('step')
+      .first()
+      .evaluate((row, by) => {
+        let list = row;
+        while (getComputedStyle(list).overflowY !== 'auto') list = list.parentElement;
+        list.scrollTop += by;
+      }, distance);
+  }
+
   async openPlans() {
     await this.tab('Home');
     await this.page.getByRole('button', { name: this.t('plans.switch') }).click();

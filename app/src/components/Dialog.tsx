@@ -12,10 +12,12 @@ interface Props {
   title: string;
   /** Also what Android's back button does. */
   onClose(): void;
+  /** A dialog with a field sits at the top, where no keyboard can reach it. */
+  hasField?: boolean;
   children?: ReactNode;
 }
 
-export function Dialog({ title, onClose, children }: Props): ReactNode {
+export function Dialog({ title, onClose, hasField, children }: Props): ReactNode {
   const insets = useSafeAreaInsets();
   const clearOfBars = { paddingTop: insets.top + space.md, paddingBottom: insets.bottom + space.md };
   return (
@@ -27,7 +29,10 @@ export function Dialog({ title, onClose, children }: Props): ReactNode {
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.centre, clearOfBars]}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.frame, !hasField && styles.centred, clearOfBars]}
+        >
           <View style={[layout.card, styles.dialog]}>
             <Heading>{title}</Heading>
             {/* A field in here is no part of the page that scrolls behind. */}
@@ -39,7 +44,7 @@ export function Dialog({ title, onClose, children }: Props): ReactNode {
   );
 }
 
-interface ConfirmationProps extends Omit<Props, 'title'> {
+interface ConfirmationProps extends Pick<Props, 'onClose' | 'children'> {
   /** What will be lost. */
   body: string;
   confirmLabel: string;
@@ -68,9 +73,9 @@ export function Confirmation({
   );
 }
 
-export function ConfirmDialog({ title, ...confirmation }: ConfirmationProps & Props): ReactNode {
+export function ConfirmDialog({ title, hasField, ...confirmation }: ConfirmationProps & Props): ReactNode {
   return (
-    <Dialog title={title} onClose={() => !confirmation.busy && confirmation.onClose()}>
+    <Dialog title={title} hasField={hasField} onClose={() => !confirmation.busy && confirmation.onClose()}>
       <Confirmation {...confirmation} />
     </Dialog>
   );
@@ -78,6 +83,7 @@ export function ConfirmDialog({ title, ...confirmation }: ConfirmationProps & Pr
 
 const styles = StyleSheet.create({
   scrim: { flex: 1, backgroundColor: colors.scrim },
-  centre: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: space.md },
+  frame: { flexGrow: 1, paddingHorizontal: space.md },
+  centred: { justifyContent: 'center' },
   dialog: { ...column, gap: space.sm + space.xs, padding: space.md + space.xs },
 });

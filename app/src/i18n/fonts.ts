@@ -8,6 +8,7 @@ import { NotoSansTamil_700Bold } from '@expo-google-fonts/noto-sans-tamil/700Bol
 import { NotoSansTelugu_400Regular } from '@expo-google-fonts/noto-sans-telugu/400Regular';
 import { NotoSansTelugu_700Bold } from '@expo-google-fonts/noto-sans-telugu/700Bold';
 import { loadAsync } from 'expo-font';
+import { LANGUAGE_PACKS } from './languages';
 
 const FONT_FILES = {
   Devanagari: { regular: NotoSansDevanagari_400Regular, bold: NotoSansDevanagari_700Bold },
@@ -16,24 +17,14 @@ const FONT_FILES = {
   Telugu: { regular: NotoSansTelugu_400Regular, bold: NotoSansTelugu_700Bold },
 };
 
-// Each of these fonts has Latin letters and ₹, so English needs none of its own.
-const SCRIPTS: Record<Language, keyof typeof FONT_FILES> = {
-  en: 'Devanagari',
-  hi: 'Devanagari',
-  mr: 'Devanagari',
-  bn: 'Bengali',
-  ta: 'Tamil',
-  te: 'Telugu',
-};
-
 /** Each weight is a family of its own: with `fontWeight`, Android drops a loaded font for the system's. */
 export function fontFamily(language: Language, isBold = false): string {
-  return `NotoSans${SCRIPTS[language]}_${isBold ? '700Bold' : '400Regular'}`;
+  return `NotoSans${LANGUAGE_PACKS[language].script}_${isBold ? '700Bold' : '400Regular'}`;
 }
 
 /** Never rejects: without its font, text still shows in the phone's own. */
 export async function loadFonts(language: Language): Promise<void> {
-  const { regular, bold } = FONT_FILES[SCRIPTS[language]];
+  const { regular, bold } = FONT_FILES[LANGUAGE_PACKS[language].script];
   await loadAsync({ [fontFamily(language)]: regular, [fontFamily(language, true)]: bold }).catch(
     () => undefined,
   );

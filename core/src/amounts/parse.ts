@@ -145,5 +145,6 @@ export function withUnitWord(text: string, word: string): string {
   const characters = Array.from(text);
   const tail = characters.slice(tailStart).join('').trim().split(/\s+/);
   const kept = tail.filter((typed) => typed !== '' && typed !== '.' && !unitOf(tokenise(typed)[0] ?? ''));
-  return [characters.slice(0, tailStart).join(''), word, ...kept].join(' ');
+  // The keypad has no space either, so one is left for the next number.
+  return [characters.slice(0, tailStart).join(''), word, ...kept, ''].join(' ');
 }

@@ -2,37 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, corners, space } from '../../theme';
 import { AppText } from '../AppText';
-import { Icon } from '../Icon';
 import { layout } from '../layout';
-import { Touchable, type TouchableProps } from '../Touchable';
-import { useIsRoomy } from '../useIsRoomy';
+import { Touchable } from '../Touchable';
 import { FieldLabel } from './TextField';
-
-// A word of more characters than this would break in a half-width choice.
-const LONGEST_IN_HALF = 12;
-
-export function Choice({
-  isChosen,
-  children,
-  style,
-  ...rest
-}: TouchableProps & { isChosen: boolean }): ReactNode {
-  return (
-    <Touchable
-      {...rest}
-      role="radio"
-      aria-checked={isChosen}
-      style={[layout.row, styles.choice, isChosen && styles.chosen, style]}
-    >
-      <Icon
-        name={isChosen ? 'radio-button-on' : 'radio-button-off'}
-        size={20}
-        color={isChosen ? colors.primary : colors.outline}
-      />
-      {children}
-    </Touchable>
-  );
-}
 
 interface Props<Option extends string> {
   question: string;
@@ -42,7 +14,7 @@ interface Props<Option extends string> {
   onChoose(option: Option): void;
 }
 
-/** A one-tap question. */
+/** A one-tap question. The chosen answer turns from light to dark, which needs no colour vision. */
 export function Choices<Option extends string>({
   question,
   options,
@@ -50,23 +22,22 @@ export function Choices<Option extends string>({
   chosen,
   onChoose,
 }: Props<Option>): ReactNode {
-  const words = options.flatMap((option) => labelOf(option).split(' '));
-  const isGrid =
-    useIsRoomy() && options.length % 2 === 0 && words.every((word) => word.length <= LONGEST_IN_HALF);
   return (
     <View style={layout.stack}>
       <FieldLabel>{question}</FieldLabel>
       <View role="radiogroup" aria-label={question} style={layout.wrap}>
         {options.map((option) => (
-          <Choice
+          <Touchable
             key={option}
-            aria-label={labelOf(option)}
-            isChosen={option === chosen}
+            role="radio"
+            aria-checked={option === chosen}
             onPress={() => onChoose(option)}
-            style={isGrid ? styles.half : styles.whole}
+            style={[styles.chip, option === chosen && styles.chosen]}
           >
-            <AppText size="small">{labelOf(option)}</AppText>
-          </Choice>
+            <AppText size="small" color={option === chosen ? 'surface' : 'text'}>
+              {labelOf(option)}
+            </AppText>
+          </Touchable>
         ))}
       </View>
     </View>
@@ -74,15 +45,15 @@ export function Choices<Option extends string>({
 }
 
 const styles = StyleSheet.create({
-  choice: {
+  chip: {
     flexGrow: 1,
-    paddingHorizontal: space.sm,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.sm + space.xs,
     paddingVertical: space.xs,
     borderWidth: 1,
-    borderColor: colors.border,
-    borderRadius: corners.control,
+    borderColor: colors.outline,
+    borderRadius: corners.sheet,
   },
-  half: { flexBasis: '40%' },
-  whole: { flexBasis: '100%' },
-  chosen: { borderColor: colors.primary, backgroundColor: colors.tint },
+  chosen: { borderColor: colors.primary, backgroundColor: colors.primary },
 });

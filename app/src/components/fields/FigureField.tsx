@@ -10,7 +10,7 @@ import {
   type FigureProblem,
 } from '@bidtayaar/core';
 import { useContext, useEffect, useRef, useState, type ReactNode } from 'react';
-import type { TextInput } from 'react-native';
+import { Keyboard, type TextInput } from 'react-native';
 import { useTexts } from '../../i18n/texts';
 import { useRuntime, useSaved } from '../../store/hooks';
 import { activePlan } from '../../store/state';
@@ -21,7 +21,15 @@ import { TextField } from './TextField';
 import { LastFieldContext, UnitChips } from './UnitChips';
 
 // More typing cannot mend these, so they need not wait until the field is left.
-const SHOWN_AT_ONCE: FigureProblem[] = ['empty', 'negative', 'tooLarge', 'tooLong', 'identifier'];
+const SHOWN_AT_ONCE: FigureProblem[] = [
+  'empty',
+  'negative',
+  'range',
+  'notWhole',
+  'tooLarge',
+  'tooLong',
+  'identifier',
+];
 
 interface Props {
   name: FigureName;
@@ -51,6 +59,13 @@ export function FigureField({ name, isOptional, conflict, beside, autoFocus }: P
   useEffect(() => {
     latestText.current = text;
   }, [text]);
+
+  // Android's back button hides the keyboard without taking focus from the field.
+  useEffect(() => {
+    if (stage !== 'typing') return;
+    const watch = Keyboard.addListener('keyboardDidHide', () => setStage('left'));
+    return (): void => watch.remove();
+  }, [stage]);
 
   function type(next: string): void {
     const reading = readFigure(name, next);

@@ -22,7 +22,7 @@ export function NameDialog({ title, label, field, initial, onSave, onClose }: Pr
     onClose();
   });
   return (
-    <Dialog title={title} onClose={onClose}>
+    <Dialog hasField title={title} onClose={onClose}>
       <TextField label={label} autoFocus {...text} />
       <Button label={t('common.save')} onPress={text.onSubmitEditing} />
       <Button look="secondary" label={t('common.cancel')} onPress={onClose} />

@@ -49,10 +49,10 @@ export function TextField(props: Props): ReactNode {
   const { label, hint, reading, error, prefix, suffix, beside, action, children, onFocus, onBlur, ...input } =
     props;
   const { language } = useTexts();
-  const { field, isFocused, setFocused } = useFieldFocus();
+  const { frame, isFocused, setFocused } = useFieldFocus();
 
   return (
-    <View ref={field} collapsable={false} style={layout.tightStack}>
+    <View {...frame} style={layout.tightStack}>
       <View style={layout.ends}>
         <FieldLabel>{label}</FieldLabel>
         {beside}

@@ -1,10 +1,10 @@
 import { useContext, useRef, useState, type RefObject } from 'react';
-import type { View } from 'react-native';
+import type { View, ViewProps } from 'react-native';
 import { FieldInUseContext } from '../screen/FormScroll';
 
 interface FieldFocus {
-  /** For the view to keep above the keyboard: the input with its label and hint. */
-  field: RefObject<View | null>;
+  /** Props for the view to keep above the keyboard: the input with its label and hint. */
+  frame: ViewProps & { ref: RefObject<View | null> };
   isFocused: boolean;
   setFocused(isFocused: boolean): void;
 }
@@ -19,5 +19,10 @@ export function useFieldFocus(): FieldFocus {
     setFieldInUse?.(next ? field.current : null);
   }
 
-  return { field, isFocused, setFocused };
+  // The field grows when an error or the unit chips appear.
+  function onLayout(): void {
+    if (isFocused) setFieldInUse?.(field.current);
+  }
+
+  return { frame: { ref: field, collapsable: false, onLayout }, isFocused, setFocused };
 }

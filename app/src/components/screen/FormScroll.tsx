@@ -51,7 +51,7 @@ export function FormScroll({ children, bottomInset = 0, onScroll, ref }: Props):
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={16}
-      onContentSizeChange={reveal}
+
       onLayout={({ nativeEvent }) => {
         viewport.current.height = nativeEvent.layout.height;
         reveal();

@@ -2,7 +2,7 @@ import { LANGUAGES } from '@bidtayaar/core';
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { Choice } from '../../components/fields/Choices';
+import { RadioRow } from '../../components/fields/RadioRow';
 import { Icon } from '../../components/Icon';
 import { layout } from '../../components/layout';
 import { loadFonts } from '../../i18n/fonts';
@@ -23,7 +23,7 @@ export function LanguageList({ leadsOn }: { leadsOn?: boolean }): ReactNode {
   return (
     <View role="radiogroup" aria-label={t('language.choose')} style={layout.stack}>
       {LANGUAGES.map((language) => (
-        <Choice
+        <RadioRow
           key={language}
           aria-label={LANGUAGE_PACKS[language].name}
           isChosen={language === chosen}
@@ -41,7 +41,7 @@ export function LanguageList({ leadsOn }: { leadsOn?: boolean }): ReactNode {
             )}
           </View>
           {leadsOn && <Icon name="chevron-forward" size={18} />}
-        </Choice>
+        </RadioRow>
       ))}
     </View>
   );

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Hint } from '../../components/AppText';
 import { IconButton } from '../../components/Button';
-import { Choice } from '../../components/fields/Choices';
+import { RadioRow } from '../../components/fields/RadioRow';
 import { layout } from '../../components/layout';
 import { useTexts } from '../../i18n/texts';
 import { space } from '../../theme';
@@ -23,12 +23,12 @@ export function PlanRow({ plan, name, isActive, onChoose, onAsk }: Props): React
   const size = categoryName(texts, assessEligibility(answersOf(plan).plan).category);
   return (
     <View style={[layout.card, styles.row]}>
-      <Choice aria-label={name} isChosen={isActive} onPress={onChoose} style={styles.choice}>
+      <RadioRow aria-label={name} isChosen={isActive} onPress={onChoose} style={styles.choice}>
         <View style={layout.fill}>
           <AppText bold>{name}</AppText>
           <Hint>{size ?? t('common.notCalculated')}</Hint>
         </View>
-      </Choice>
+      </RadioRow>
       <IconButton
         icon="create-outline"
         color="link"

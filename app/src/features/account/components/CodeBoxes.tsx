@@ -14,11 +14,11 @@ const { digits } = CODE_RULES;
 /** Six boxes drawn under one unseen input, so that paste, autofill and screen readers all see one field. */
 export function CodeBoxes({ code, onChange }: { code: string; onChange(code: string): void }): ReactNode {
   const { t } = useTexts();
-  const { field, isFocused, setFocused } = useFieldFocus();
+  const { frame, isFocused, setFocused } = useFieldFocus();
   const label = t('signIn.code', { digits });
   const active = isFocused ? Math.min(code.length, digits - 1) : -1;
   return (
-    <View ref={field} collapsable={false} style={layout.tightStack}>
+    <View {...frame} style={layout.tightStack}>
       <FieldLabel>{label}</FieldLabel>
       <View>
         <View aria-hidden style={layout.row}>

@@ -24,6 +24,7 @@ export function DeleteAccountDialog({ onClose }: { onClose(): void }): ReactNode
   const word = t('privacy.deleteWord');
   return (
     <ConfirmDialog
+      hasField
       title={t('privacy.delete')}
       body={t('privacy.deleteBody')}
       confirmLabel={t(task.error ? 'common.retry' : 'privacy.deleteConfirm')}
