@@ -1,5 +1,5 @@
 import { LANGUAGES, parseAmount, withUnitWord } from '@bidtayaar/core';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createI18n } from '../src/i18n/instance';
 import { LANGUAGE_PACKS } from '../src/i18n/languages';
 import { exactRupees, roughRupees } from '../src/wording/amounts';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { containsIdentifier, maskContacts, readText } from '../src';
 import { readContact } from '../src/api';
 import cases from './cases/identifiers.json';

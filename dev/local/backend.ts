@@ -68,7 +68,7 @@ export async function startBackend({
     url: server.url,
     env,
     google: standIn,
-    async stop() {
+    async stop(): Promise<void> {
       await server.stop();
       await Promise.all([inbox.stop(), standIn.server.stop()]);
     },

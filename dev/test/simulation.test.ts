@@ -15,7 +15,7 @@ import {
   setItemDone,
 } from '@bidtayaar/core';
 import { newEmail, realServer } from '@bidtayaar/server/test/harness';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { newPhone } from './phones';
 
 const server = realServer();

@@ -42,7 +42,7 @@ export function startChores(context: Context, log: FastifyBaseLogger): Chores {
   return {
     // A round already under way may have looked before this mail was queued.
     sendStaffMail: () => void Promise.resolve(running.get(sendQueuedMail)).then(() => start(sendQueuedMail)),
-    async stop() {
+    async stop(): Promise<void> {
       clearInterval(timer);
       stopping.abort();
       await Promise.all(running.values());

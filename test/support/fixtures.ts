@@ -11,6 +11,7 @@ export const newEmail = () => `owner-${randomUUID().slice(0, 8)}@example.com`;
 
 export const test = base.extend({
   site: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads what a fixture needs from this pattern
     async ({}, provide) => {
       const site = await serveFolder(PREVIEW_BUILD);
       await provide(site);

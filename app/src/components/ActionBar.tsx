@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, space, type ColorName } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { layout } from './layout';
 import { Touchable } from './Touchable';
 
 interface Action {
@@ -18,7 +19,7 @@ export function ActionBar({ actions }: { actions: Action[] }): ReactNode {
   return (
     <View style={styles.bar}>
       {actions.map(({ label, icon, color = 'link', ...rest }) => (
-        <Touchable key={icon} aria-label={label} style={styles.action} {...rest}>
+        <Touchable key={icon} aria-label={label} style={[layout.chip, styles.action]} {...rest}>
           <Icon name={icon} color={colors[color]} />
           <AppText size="caption" bold color={color} style={styles.label}>
             {label}
@@ -31,6 +32,6 @@ export function ActionBar({ actions }: { actions: Action[] }): ReactNode {
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', flexWrap: 'wrap' },
-  action: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.xs },
+  action: { paddingHorizontal: space.xs },
   label: { textAlign: 'center' },
 });

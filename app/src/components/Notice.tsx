@@ -15,7 +15,7 @@ const ICONS = {
   caution: 'warning-outline',
   error: 'alert-circle-outline',
 } as const;
-export type NoticeTone = keyof typeof ICONS;
+type NoticeTone = keyof typeof ICONS;
 
 interface Props {
   text: string;

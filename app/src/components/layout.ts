@@ -15,6 +15,8 @@ export const layout = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: space.sm,
   },
+  /** One of several that share a wrapping line. */
+  chip: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
   stack: { gap: space.sm },
   tightStack: { gap: space.xs },
   divided: { borderTopWidth: 1, borderTopColor: colors.border },

@@ -1,6 +1,6 @@
 import type { Api } from '../api/types';
 
-export interface KeyValueStorage {
+interface KeyValueStorage {
   getAllKeys(): Promise<readonly string[]>;
   multiGet(keys: string[]): Promise<readonly (readonly [string, string | null])[]>;
   multiSet(entries: [string, string][]): Promise<void>;

@@ -52,7 +52,7 @@ export function createEdits(store: Store, { newId, now }: Pick<Services, 'newId'
     createPlan: (name) => apply(store.getState().draftPlan, setAnswers('plan', { name })),
     deletePlan: (planId) => editPlan((plan, time) => [revise(plan.plan, null, time)], planId),
     choosePlan: (activePlanId) => store.setState({ activePlanId }),
-    setLanguage(language) {
+    setLanguage(language): void {
       const previous = store.getState().profile ?? untouched('profile', 'profile', { language });
       const profile = revise(previous, { language }, now());
       commit([profile], { profile });

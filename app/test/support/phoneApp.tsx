@@ -3,7 +3,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppRegistry } from 'react-native';
 
 const registration = jest.spyOn(AppRegistry, 'registerComponent');
-require('../../index');
+jest.requireActual('../../index');
 const PhoneApp = registration.mock.calls.findLast(([name]) => name === 'main')[1]();
 
 export const settle = () => act(() => jest.advanceTimersByTimeAsync(200));

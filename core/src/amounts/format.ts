@@ -1,4 +1,4 @@
-import Fraction from 'fraction.js';
+import { Fraction } from 'fraction.js';
 import { UNITS } from './words';
 
 /** A stored figure, or the exact result of a sum. */

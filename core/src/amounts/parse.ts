@@ -1,4 +1,4 @@
-import Fraction from 'fraction.js';
+import { Fraction } from 'fraction.js';
 import { CLOSING_WORDS, comparable, PERCENT_WORDS, RANGE_WORDS, RUPEE_WORDS, unitOf, UNITS } from './words';
 
 export const MAX_PAISE = 10_000 * UNITS.crore * 100;

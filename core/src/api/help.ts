@@ -5,7 +5,7 @@ import { CONTACT_METHODS, emailSchema, phoneSchema } from './contact';
 
 export const HELP_TYPES = ['workshop', 'ca_referral', 'guidance'] as const;
 export const OPEN_STATUSES = ['submitted', 'acknowledged'] as const;
-export const HELP_STATUSES = [...OPEN_STATUSES, 'closed', 'withdrawn'] as const;
+const HELP_STATUSES = [...OPEN_STATUSES, 'closed', 'withdrawn'] as const;
 export const MAX_OPEN_REQUESTS = 3;
 
 /** The form's fields as typed so far. The id is made once, so that sending twice makes one request. */

@@ -1,4 +1,4 @@
-import type Fraction from 'fraction.js';
+import type { Fraction } from 'fraction.js';
 import { fromFigures, type Gap } from '../amounts/figures';
 import { exact, type Quantity } from '../amounts/format';
 import type { EffortInput, PricingInput, RevenueInput } from '../plans/records';

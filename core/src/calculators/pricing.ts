@@ -1,4 +1,4 @@
-import type Fraction from 'fraction.js';
+import type { Fraction } from 'fraction.js';
 import { fromFigures, type Outcome } from '../amounts/figures';
 import { exact } from '../amounts/format';
 import type { PricingInput } from '../plans/records';

@@ -1,4 +1,4 @@
-import type Fraction from 'fraction.js';
+import type { Fraction } from 'fraction.js';
 import { fromFigures, type Outcome } from '../amounts/figures';
 import { exact } from '../amounts/format';
 import type { RevenueInput } from '../plans/records';
@@ -7,7 +7,7 @@ import { BUYING_RULES, PORTAL_CHARGES } from '../rules/marketplace';
 export const CASES = ['cautious', 'optimistic'] as const;
 export type Case = (typeof CASES)[number];
 
-export interface RevenueCase {
+interface RevenueCase {
   orderValue: number;
   ordersPerMonth: number;
   annual: Fraction;

@@ -4,7 +4,7 @@ import { characterCount, tidyLine, tidyText } from './normalise';
 
 export const TEXT_LIMITS = { itemTitle: 120, planName: 60, name: 80, district: 80, note: 500 } as const;
 export type TextField = keyof typeof TEXT_LIMITS;
-export type TextProblem = 'empty' | 'tooLong' | 'identifier';
+type TextProblem = 'empty' | 'tooLong' | 'identifier';
 type TextReading = { ok: true; text: string } | { ok: false; reason: TextProblem };
 
 /** The one gate that free text passes before it is saved, on the phone and on the server. */

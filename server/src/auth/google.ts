@@ -42,7 +42,7 @@ export function connectGoogle(settings: GoogleSettings): Google {
     });
 
   return {
-    authorizeUrl(state, codeChallenge) {
+    authorizeUrl(state, codeChallenge): string {
       const query = new URLSearchParams({
         ...client,
         state,
@@ -58,7 +58,7 @@ export function connectGoogle(settings: GoogleSettings): Google {
     returnUrl: ({ state, code }) =>
       `${settings.appUrl}?${new URLSearchParams(code ? { state, code } : { state })}`,
 
-    async exchange(code, codeVerifier) {
+    async exchange(code, codeVerifier): Promise<string> {
       const body = new URLSearchParams({
         ...client,
         code,
@@ -77,7 +77,7 @@ export function connectGoogle(settings: GoogleSettings): Google {
       return reply.id_token;
     },
 
-    async identify(idToken) {
+    async identify(idToken): Promise<GoogleIdentity> {
       try {
         const checks = { issuer: settings.issuers, audience: settings.clientId, algorithms: ['RS256'] };
         const { sub, email, hd } = v.parse(claimsSchema, (await jwtVerify(idToken, keyFor, checks)).payload);

@@ -7,7 +7,7 @@ import { quotas } from '../db/schema';
 import { after, DAY, HOUR, secondsUntil } from '../time';
 import { Refusal } from './errors';
 
-export const QUOTAS = {
+const QUOTAS = {
   codesPerAddress: { limit: 10, period: DAY },
   entriesPerAddress: { limit: 30, period: DAY },
   // Loose, because a mobile network puts many owners behind one address.

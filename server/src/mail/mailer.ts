@@ -38,7 +38,7 @@ export function createMailer({ smtpUrl, mailFrom }: Settings, log: FastifyBaseLo
   });
 
   return {
-    async send(to, letter) {
+    async send(to, letter): Promise<void> {
       try {
         await Promise.race([transport.sendMail({ ...letter, from: mailFrom, to }), deadline()]);
       } catch (error) {

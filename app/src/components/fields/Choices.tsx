@@ -32,7 +32,7 @@ export function Choices<Option extends string>({
             role="radio"
             aria-checked={option === chosen}
             onPress={() => onChoose(option)}
-            style={[styles.chip, option === chosen && styles.chosen]}
+            style={[layout.chip, styles.chip, option === chosen && styles.chosen]}
           >
             <AppText size="small" color={option === chosen ? 'surface' : 'text'}>
               {labelOf(option)}
@@ -46,9 +46,6 @@ export function Choices<Option extends string>({
 
 const styles = StyleSheet.create({
   chip: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
     paddingHorizontal: space.sm + space.xs,
     paddingVertical: space.xs,
     borderWidth: 1,

@@ -28,7 +28,7 @@ export function UnitChips({ onPick }: { onPick(word: string): void }): ReactNode
   return (
     <View style={layout.wrap}>
       {words.map((word) => (
-        <Touchable key={word} onPress={() => onPick(word.toLowerCase())} style={styles.chip}>
+        <Touchable key={word} onPress={() => onPick(word.toLowerCase())} style={[layout.chip, styles.chip]}>
           <AppText size="small" color="link" bold>
             {word}
           </AppText>
@@ -40,9 +40,6 @@ export function UnitChips({ onPick }: { onPick(word: string): void }): ReactNode
 
 const styles = StyleSheet.create({
   chip: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
     paddingHorizontal: space.sm,
     borderRadius: corners.control,
     backgroundColor: colors.tint,

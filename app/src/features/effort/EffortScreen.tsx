@@ -46,7 +46,7 @@ function sums(t: TFunction, effort: EffortResult): Row[] {
   ];
 }
 
-function EffortResult(): ReactNode {
+function VerdictCard(): ReactNode {
   const { t } = useTexts();
   const effort = weighEffort({
     revenue: useAnswers('revenue'),
@@ -88,7 +88,7 @@ export function EffortScreen(): ReactNode {
 
   return (
     <ToolScreen tool="Effort" inputs={inputs}>
-      <EffortResult /> <NextToolButton after="Effort" />
+      <VerdictCard /> <NextToolButton after="Effort" />
     </ToolScreen>
   );
 }

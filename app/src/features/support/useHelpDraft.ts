@@ -45,12 +45,12 @@ export function useHelpDraft(): Drafting {
 
   return {
     draft,
-    change(values) {
+    change(values): void {
       const next = { ...draft, ...values };
       setDraft(next);
       store.setState({ helpDraft: storable(next) });
     },
-    clear() {
+    clear(): void {
       setDraft(blank());
       store.setState({ helpDraft: null });
     },

@@ -44,7 +44,7 @@ export function createCloud(store: Store, persistence: Persistence, services: Se
     sync,
     displacedBy,
 
-    async signIn(session) {
+    async signIn(session): Promise<void> {
       if (displacedBy(session)) await removeAccountData();
       await keeper.keep(session);
       const state = store.getState();
@@ -66,14 +66,14 @@ export function createCloud(store: Store, persistence: Persistence, services: Se
       await persistence.flush();
     },
 
-    merge(choice, pages) {
+    merge(choice, pages): void {
       const state = store.getState();
       if (state.account?.phase !== 'choosing') return;
       store.setState(merged(state, state.account, pages, choice, services.now()));
       void persistence.flush();
     },
 
-    async signOut() {
+    async signOut(): Promise<void> {
       const token = await keeper.token();
       await (ownerOf(store.getState()) ? removeAccountData() : keeper.backToGuest());
       await persistence.flush();
@@ -81,12 +81,12 @@ export function createCloud(store: Store, persistence: Persistence, services: Se
       if (token) api.signOut(token).catch(() => undefined);
     },
 
-    async setResearchConsent(wanted) {
+    async setResearchConsent(wanted): Promise<void> {
       const { consent } = await authorised((token) => api.setResearchConsent(token, wanted));
       store.setState(({ account }) => ({ account: account && { ...account, researchConsent: consent } }));
     },
 
-    async deleteAccount() {
+    async deleteAccount(): Promise<void> {
       await authorised(api.deleteAccount);
       await keeper.forgetDeletedAccount();
     },

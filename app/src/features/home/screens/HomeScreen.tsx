@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AfterFirstPaint } from '../../../components/AfterFirstPaint';
 import { Heading } from '../../../components/AppText';
 import { IconButton } from '../../../components/Button';
-import { ExpiredNotice } from '../../../components/ExpiredNotice';
+import { ExpiredNotice } from '../../../components/SignInNotice';
 import { layout } from '../../../components/layout';
 import { Notice } from '../../../components/Notice';
 import { Brand } from '../../../components/screen/Brand';

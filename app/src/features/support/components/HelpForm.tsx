@@ -6,7 +6,6 @@ import {
   readContact,
   type HelpRequest,
 } from '@bidtayaar/core/api';
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import * as v from 'valibot';
 import { AppText } from '../../../components/AppText';
@@ -16,6 +15,7 @@ import { Checkbox } from '../../../components/fields/Checkbox';
 import { Choices } from '../../../components/fields/Choices';
 import { TextField } from '../../../components/fields/TextField';
 import { FailureNotice, Notice } from '../../../components/Notice';
+import { SignInNotice } from '../../../components/SignInNotice';
 import { Tag } from '../../../components/Tag';
 import { showToast } from '../../../components/toasts';
 import { useTask } from '../../../components/useTask';
@@ -40,7 +40,6 @@ interface Props {
 
 export function HelpForm({ isSignedIn, onSent }: Props): ReactNode {
   const { t } = useTexts();
-  const navigation = useNavigation();
   const { cloud, services } = useRuntime();
   const { draft, change, clear } = useHelpDraft();
   const task = useTask();
@@ -132,18 +131,7 @@ export function HelpForm({ isSignedIn, onSent }: Props): ReactNode {
         <Notice tone="error" text={t('common.toCorrect', { fields: toCorrect.join(', ') })} />
       )}
       {outcome === 'alreadySent' && <Notice tone="caution" text={t('help.alreadySent')} />}
-      {isSignedIn ? (
-        <FailureNotice error={task.error} />
-      ) : (
-        <Notice text={t('help.signInFirst')}>
-          <Button
-            look="link"
-            icon="log-in-outline"
-            label={t('signIn.title')}
-            onPress={() => navigation.navigate('SignIn')}
-          />
-        </Notice>
-      )}
+      {isSignedIn ? <FailureNotice error={task.error} /> : <SignInNotice text={t('help.signInFirst')} />}
       <Button
         label={t('help.submit')}
         disabled={!consent || !isSignedIn}

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { ExpiredNotice } from '../../../components/ExpiredNotice';
+import { ExpiredNotice } from '../../../components/SignInNotice';
 import { MenuRows } from '../../../components/MenuRows';
 import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/screen/Screen';
