@@ -41,7 +41,13 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['{app,server}/src/**', 'app/index.ts'],
+    rules: { 'no-restricted-imports': ['error', { patterns: ['@bidtayaar/*', '!@bidtayaar/core'] }] },
+  },
+  {
     files: ['core/src/**'],
-    rules: { 'no-restricted-imports': ['error', { patterns: ['react*', 'expo*', 'node:*'] }] },
+    rules: {
+      'no-restricted-imports': ['error', { patterns: ['@bidtayaar/*', 'react*', 'expo*', 'node:*'] }],
+    },
   },
 ]);

@@ -30,7 +30,7 @@ interface Term {
 }
 
 // A word swallows its own full stop, so "Rs.50" is fifty rupees while "₹.5 cr" is half a crore.
-const TOKEN = /\.?\d(?:[\d.,]|\s+(?=[\d,]))*|[a-z₨\u0900-\u09f1\u0b80-\u0c7f]+(?:\s*\(s\))?\.?|\/\s*[-=]|\S/g;
+const TOKEN = /\.?\d(?:[\d.,]|\s+(?=[\d,]))*|[a-z₨\u0900-\u0d7f]+(?:\s*\(s\))?\.?|\/\s*[-=]|\S/g;
 const NUMERAL = /^\.?\d/;
 const UNGROUPED = /^\d*$/;
 const WESTERN = /^[1-9]\d{0,2}(?:,\d{3})+$/;

@@ -1,8 +1,8 @@
-import { plainForm } from './normalise';
+import { OTHER_DIGIT_RANGES, plainForm } from './normalise';
 
 const EMAIL = /[^\s@,;:()<>]+(?:@[^\s@\d₹,;:()<>][^\s@,;:()<>]*|\s?@\s?[^\s@,;:()<>]+\.[a-z]{2,})/gi;
 const RATE = /@\s?(?:rs|inr)\.?(?:\d|$)/i;
-const DIGIT = '0-9\\u0966-\\u096f\\u09e6-\\u09ef\\u0be6-\\u0bef\\u0c66-\\u0c6f\\uff10-\\uff19';
+const DIGIT = `0-9${OTHER_DIGIT_RANGES}`;
 const GAP = '\\s().\\u200b-\\u200f\\u2010-\\u2015\\u2212-';
 const NUMBER_RUN = new RegExp(`[+(]{0,2}[${DIGIT}](?:[${GAP}]{0,3}[${DIGIT}])+`, 'g');
 

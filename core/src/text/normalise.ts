@@ -1,6 +1,10 @@
 // The zero of Devanagari, Bengali, Tamil, Telugu and full-width digits.
 const ZEROS = [0x0966, 0x09e6, 0x0be6, 0x0c66, 0xff10];
-const OTHER_DIGITS = /[\u0966-\u096f\u09e6-\u09ef\u0be6-\u0bef\u0c66-\u0c6f\uff10-\uff19]/g;
+/** Those digits as ranges, for use inside a pattern's square brackets. */
+export const OTHER_DIGIT_RANGES = ZEROS.map(
+  (zero) => `${String.fromCharCode(zero)}-${String.fromCharCode(zero + 9)}`,
+).join('');
+const OTHER_DIGITS = new RegExp(`[${OTHER_DIGIT_RANGES}]`, 'g');
 const INVISIBLE = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 const DASHES = /[\u2010-\u2015\u2212]/g;
 // Control characters and half an emoji, which PostgreSQL and URL encoding both refuse.
