@@ -72,6 +72,8 @@ test.each([
   ['1 crore and 20 lakh', 12e6],
   ['1 crore, 20 lakh', 12e6],
   ['1 lakh 50,000', 150000],
+  ['1 crore 50,000', 10050000],
+  ['2 lakh 500', 200500],
   ['2 lakh 50 thousand 500', 250500],
 ])('"%s" is %d', (text, expected) => expect(read(text)).toBe(expected));
 

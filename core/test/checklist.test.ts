@@ -9,6 +9,7 @@ import {
   hasRoomFor,
   itemId,
   moveItem,
+  nextStep,
   putItem,
   readRecord,
   renameItem,
@@ -18,7 +19,7 @@ import {
   setDocumentHeld,
   setItemDone,
 } from '../src';
-import { edit, PLAN_ID, planWith, seeded } from './support';
+import { edit, lakh, PLAN_ID, planWith, seeded } from './support';
 
 const id = (suffix) => itemId(PLAN_ID, suffix);
 const order = (plan) => checklistOf(plan).items.map((item) => item.id.split(':')[1]);
@@ -65,6 +66,25 @@ test('a deleted item keeps no text, and an empty list is 0%', () => {
   );
   expect(JSON.stringify(plan)).not.toContain('Secret');
   expect(checklistOf(plan)).toMatchObject({ total: 0, percentDone: 0 });
+});
+
+test('the next step passes over a deleted document only while it is not compulsory', () => {
+  const plan = planWith(
+    setAnswers('plan', { investment: 0, turnover: 0, offering: 'services' }),
+    setAnswers('revenue', {}),
+    setAnswers('pricing', {
+      fixedCostMonthly: 0,
+      unitsMonthly: 1,
+      variableCostUnit: 100,
+      targetMarginPct: 20,
+    }),
+    setAnswers('effort', { hoursMonthly: 0, hourlyValue: 0 }),
+    setDocumentHeld('pan', true),
+    setDocumentHeld('bank', true),
+    deleteItem(id('gst')),
+  );
+  expect(nextStep(plan).document).toBe('udyam');
+  expect(nextStep(edit(plan, setAnswers('plan', { turnover: lakh(30) }))).document).toBe('gst');
 });
 
 test('a list is full at 100 items', () => {

@@ -14,6 +14,12 @@ test.each(cases.filter((each) => each.field))('guard: $why', ({ text, field }) =
 
 test.each([
   '27ABCDE1234F1Z5',
+  'ABCCE 1234 K',
+  'ABCFE1234 L',
+  'pan no: abcce 1234 k',
+  'abcde 1234 f is mine',
+  'Aadhaar 999 941 057 058',
+  'आधार 999941 057058',
   '27 ABCDE 1234 F 1Z5',
   'abcde 1234 f',
   'abcde-1234-a',
@@ -33,6 +39,12 @@ test.each([
 
 test.each([
   'ORDER 1000 A MONTH',
+  'Send March 2026 P&L to CA',
+  'April 2026 E way bill',
+  'Quote 5000 p.m.',
+  'Order 1000 T shirts',
+  'Sizes 100 200 300 400',
+  'Link Aadhaar to +919876543210',
   'Motor 1500 W',
   'Sheet 1200 x 600',
   'Water 1000 L tank',
@@ -68,6 +80,8 @@ test.each([
   '+91 98765 43210',
   '+91-98765-43210',
   '98765.43210',
+  '020/23456789',
+  '00919876543210',
   '(022) 2345 6789',
   '९८७६५ ४३२१०',
   '0091 98765 43210',
@@ -88,6 +102,8 @@ test.each([
   '500 chairs @ 350',
   'chairs@Rs.350',
   'Quote 40000-50000',
+  'Register @ gem.gov.in',
+  'Closes 15/01/2027 1500',
 ])('does not mask %s', (text) => expect(maskContacts(text, '#')).toBe(text));
 
 test('contacts are read as typed', () => {

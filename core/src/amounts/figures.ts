@@ -59,6 +59,9 @@ function readValue(rule: FigureRule, text: string): number | FigureProblem {
   return reading.value.mul(10 ** rule.places).divisible(1) ? reading.value.valueOf() : 'decimals';
 }
 
+/** Stored in place of text that may not be. */
+const WITHHELD = '***';
+
 function isKeepable(text: string): boolean {
   return text.length <= MAX_TYPED_LENGTH && text === tidyLine(text) && !containsIdentifier(text);
 }
@@ -74,9 +77,10 @@ export function readFigure(
   if (typeof value === 'number' && value >= rule.min) return { figure: value, problem: null };
 
   const typed = text.trim().replace(/\s+/g, ' ');
-  const figure = { unreadable: isKeepable(typed) ? typed : '***' };
+  const figure = { unreadable: isKeepable(typed) ? typed : WITHHELD };
   if (typeof value === 'number') return { figure, problem: 'zero' };
-  return { figure, problem: value !== 'tooLarge' && containsIdentifier(typed) ? 'identifier' : value };
+  const isPastALimit = value === 'tooLarge' || value === 'tooLong';
+  return { figure, problem: !isPastALimit && containsIdentifier(typed) ? 'identifier' : value };
 }
 
 /** The text that a field opens with. It has no commas, which adding or removing a digit would misplace. */

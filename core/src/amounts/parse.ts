@@ -38,11 +38,7 @@ const WESTERN = /^[1-9]\d{0,2}(?:,\d{3})+$/;
 const INDIAN = /^[1-9]\d{0,2}(?:,\d\d)*,\d{3}(?:,\d\d,\d\d,\d{3})?$/;
 
 // "2 cr 50" may mean 50 lakh. A remainder counts as rupees only when it is too big to be such shorthand.
-const SMALLEST_REMAINDER: Record<number, number> = {
-  [UNITS.thousand]: 100,
-  [UNITS.lakh]: UNITS.thousand,
-  [UNITS.crore]: UNITS.lakh,
-};
+const SMALLEST_REMAINDER = 100;
 
 function refuse(reason: NumberProblem): Refusal {
   return { ok: false, reason };
@@ -91,7 +87,7 @@ function addTerms(terms: Term[]): NumberReading {
       if (size >= previous.size || value.gte(previous.size) || !previous.count.divisible(1)) {
         return refuse('unitOrder');
       }
-      if (size === 1 && value.lt(SMALLEST_REMAINDER[previous.size] ?? 0)) return refuse('missingUnit');
+      if (size === 1 && value.lt(SMALLEST_REMAINDER)) return refuse('missingUnit');
     }
     total = total.add(value);
   }

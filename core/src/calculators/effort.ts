@@ -13,6 +13,7 @@ export interface EffortResult extends Time {
   pricing: Pricing;
   marginPct: Quantity;
   marginSource: 'target' | 'quote';
+  hasMargin: boolean;
   yearlyTimeCost: Fraction;
   net: Record<Case, Fraction>;
   /** Cautious-sized orders a month that pay for the owner's time. Null when none would. */
@@ -54,6 +55,7 @@ function netReturn(revenue: Revenue, pricing: Pricing, time: Time): EffortResult
     pricing,
     marginPct,
     marginSource: lowerQuote ? 'quote' : 'target',
+    hasMargin: share.gt(0),
     yearlyTimeCost,
     net: { cautious: net('cautious'), optimistic: net('optimistic') },
     breakEvenOrders: breakEvenOrders(monthlyTimeCost, share.mul(revenue.cautious.orderValue)),

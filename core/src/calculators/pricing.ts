@@ -20,7 +20,7 @@ export interface Pricing {
   targetMarginPct: number;
   cost: Fraction;
   targetPrice: Fraction;
-  gst: { ratePct: number; factor: Fraction; targetPrice: Fraction } | null;
+  gst: { ratePct: number; targetPrice: Fraction } | null;
   quote: QuoteCheck | null;
 }
 
@@ -57,7 +57,7 @@ export function workOutPricing(input: PricingInput): Outcome<Pricing> {
       ...costs,
       cost,
       targetPrice,
-      gst: gstRatePct === null ? null : { ratePct: gstRatePct, factor, targetPrice: targetPrice.mul(factor) },
+      gst: gstRatePct === null ? null : { ratePct: gstRatePct, targetPrice: targetPrice.mul(factor) },
       quote: competitorQuote === null ? null : checkQuote(competitorQuote),
     };
   });

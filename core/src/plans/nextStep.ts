@@ -12,7 +12,7 @@ export type NextStep =
 /** The sums take minutes and documents take days, so the owner first learns whether it is worth it. */
 export function nextStep(plan: Plan): NextStep {
   const answers = answersOf(plan);
-  const { category, toGet } = assessEligibility(answers.plan);
+  const { category, toGet, needs } = assessEligibility(answers.plan);
   if (category === 'none') return { kind: 'eligibility' };
 
   const { verdict, gaps, revenueIsExample } = weighEffort(answers);
@@ -21,7 +21,15 @@ export function nextStep(plan: Plan): NextStep {
   if (verdict === 'incomplete') return { kind: 'effort' };
   if (verdict === 'notWorthIt') return { kind: 'rethink' };
 
-  if (toGet[0]) return { kind: 'document', document: toGet[0] };
-  const item = checklistOf(plan).remaining.find((each) => each.exemption === null);
+  // Deleting a document's step says that the owner means to do without it, which some may.
+  const { remaining } = checklistOf(plan);
+  const document = toGet.find(
+    (key) =>
+      needs[key] === 'toRegister' ||
+      needs[key] === 'compulsory' ||
+      remaining.some((each) => each.key === key),
+  );
+  if (document) return { kind: 'document', document };
+  const item = remaining.find((each) => each.exemption === null);
   return item ? { kind: 'item', item } : { kind: 'report' };
 }

@@ -82,7 +82,7 @@ const ID_PATTERNS: Record<RecordKind, RegExp> = {
   profile: /^profile$/,
 };
 
-export const recordSchema = v.pipe(
+const recordSchema = v.pipe(
   v.variant(
     'kind',
     (Object.keys(ID_PATTERNS) as RecordKind[]).map((kind) =>
