@@ -65,6 +65,13 @@ describe('merging', () => {
     expect([other.names(), activePlan(other.state).plan.data.name]).toEqual([['Cloud'], 'Cloud']);
   });
 
+  test('nor does it when the real one arrives later', async () => {
+    const { phone, email } = await signedIn(null);
+    await (await phoneWith('Real')).signIn(email);
+    await phone.sync();
+    expect(activePlan(phone.state).plan.data.name).toBe('Real');
+  });
+
   test('nothing syncs before the choice, which outlasts a restart', async () => {
     const { phone, email } = await signedIn();
     const other = await phoneWith('Device');
@@ -143,6 +150,30 @@ describe('syncing', () => {
       expect(pendingChanges(phone.state)).toBe(0);
     },
   );
+
+  test('work done after another phone deleted its plan brings the plan back whole', async () => {
+    const { phone, email } = await signedIn();
+    const later = await newPhone(server, { now: () => Date.now() + 60_000 });
+    await later.signIn(email);
+    phone.app.deletePlan(activePlan(phone.state).id);
+    await phone.sync();
+    later.app.editPlan(addItem(randomUUID(), 'Later work'));
+    await later.sync();
+    await phone.sync();
+    expect([phone.names(), checklistOf(activePlan(phone.state)).total]).toEqual([['Cloud'], 10]);
+  });
+
+  test('a record from a newer app holds up no other', async () => {
+    const { phone, other } = await twoPhones();
+    phone.app.setLanguage('hi');
+    rename(phone, 'Renamed');
+    await phone.sync();
+    await server.sql(`update records set data = '{"language":"gu"}' where id = 'profile' and user_id = $1`, [
+      phone.state.account.id,
+    ]);
+    await other.sync();
+    expect([other.names(), other.syncStatus().error]).toEqual([['Renamed'], null]);
+  });
 
   test('a refused record stays on the phone and blocks no other', async () => {
     const { phone, other } = await twoPhones();
@@ -223,6 +254,35 @@ describe('ending a sign-in', () => {
     expect((await (await server.signIn(email)).pull()).records).toMatchObject([
       { data: { name: 'Since the backup' } },
     ]);
+  });
+
+  test('an owner whose account the server has lost keeps their plans', async () => {
+    const { phone, email } = await lapsed();
+    await server.sql('delete from users where email = $1', [email]);
+    await phone.signIn(email);
+    expect([phone.names(), pendingChanges(phone.state)]).toEqual([['Unsynced'], 0]);
+  });
+
+  test.each([
+    ['damaged settings', (phone) => phone.disk.set('bidtayaar:device', '{"vers')],
+    ['an unreadable token', (phone) => (phone.token = 'garbled')],
+  ])('%s leave the plans with their owner, who is asked to sign in', async (_, damage) => {
+    const { phone, email } = await signedIn();
+    await phone.app.persistence.flush();
+    damage(phone);
+    await phone.start();
+    await phone.sync();
+    expect([phone.state.account, phone.names()]).toMatchObject([{ email, phase: 'expired' }, ['Cloud']]);
+  });
+
+  test('the last person’s language does not replace the next one’s', async () => {
+    const [next, { phone }] = [await signedIn(), await signedIn()];
+    next.phone.app.setLanguage('hi');
+    await next.phone.sync();
+    phone.app.setLanguage('ta');
+    await phone.app.cloud().signOut();
+    await phone.signIn(next.email);
+    expect(languageOf(phone.state)).toBe('hi');
   });
 
   test('a deletion whose reply is lost clears nothing, and then wipes both phones at their next call', async () => {

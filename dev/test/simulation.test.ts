@@ -137,8 +137,10 @@ test.each(Array.from({ length: 18 }, (_, index) => index + 1))(
     // Each edit is stamped above what it replaced, so if the newest stands, none lost to such a value.
     const final = recordsOn(fresh);
     for (const [key, rivals] of newestEdit) {
-      const wentWithItsPlan = rivals[0].kind !== 'plan' && everDeleted.has(planIdOf(rivals[0]));
-      if (!wentWithItsPlan) expect(rivals).toContainEqual(final.get(key));
+      const [{ kind, updatedAt }] = rivals;
+      // A deleted plan takes its children with it, and later work on a child may restamp it.
+      if (!everDeleted.has(planIdOf(rivals[0]))) expect(rivals).toContainEqual(final.get(key));
+      else if (kind === 'plan') expect(final.get(key).updatedAt).toBeGreaterThanOrEqual(updatedAt);
     }
   },
 );

@@ -62,6 +62,13 @@ test('a lost database connection fails one request, and the log holds no body, a
     expect(copy.output()).not.toContain(secret);
 });
 
+test('a push stuck behind a stalled transaction gives up its connection', async () => {
+  const { copy, reply, release } = await pushHeldHalfway();
+  expect(await reply).toEqual(refusal(500, 'server_error'));
+  await release();
+  await copy.stop();
+});
+
 test('three copies can start together on an empty database, without Google', async () => {
   const database = await scratchDatabase();
   const copies = await times(3, () =>

@@ -62,7 +62,7 @@ test('a deleted item stays deleted and leaves no text', async () => {
   expect(await server.dump()).not.toContain('Private words');
 });
 
-test('a deleted plan loses its children, and a newer edit brings it back with them', async () => {
+test('a deleted plan loses its children, and a newer copy of the plan brings it back with them', async () => {
   const owner = await server.signIn();
   const parent = plan();
   const step = item(parent);

@@ -7,7 +7,7 @@ import {
   type RecordOf,
   type SyncRecord,
 } from '@bidtayaar/core';
-import type { HelpDraft } from '@bidtayaar/core/api';
+import type { HelpDraft, Session } from '@bidtayaar/core/api';
 import type { StoreApi } from 'zustand/vanilla';
 
 export interface Account {
@@ -50,6 +50,10 @@ export const NOTHING_SAVED: Saved = {
   account: null,
   helpDraft: null,
 };
+
+export function newAccount({ user }: Session, phase: Account['phase']): Account {
+  return { ...user, phase, cursor: 0, lastSyncAt: null, researchConsent: false };
+}
 
 export function languageOf({ profile }: Saved): Language | null {
   return profile?.data?.language ?? null;

@@ -11,8 +11,11 @@ export type Queries = PgDatabase<NodePgQueryResultHKT>;
 
 const connectionTimeoutMillis = 5 * SECOND;
 
+// Without these, requests behind one stalled transaction would hold every connection for good.
+const PATIENCE = { lock_timeout: 4 * SECOND, idle_in_transaction_session_timeout: 30 * SECOND };
+
 export function openDatabase(connectionString: string, onConnectionLost: (error: Error) => void): Database {
-  const pool = new Pool({ connectionString, connectionTimeoutMillis });
+  const pool = new Pool({ connectionString, connectionTimeoutMillis, ...PATIENCE });
   // A dropped connection with no listener ends the process. The pool repeats the event for idle ones.
   pool.on('connect', (client) => client.on('error', onConnectionLost)).on('error', () => undefined);
   return drizzle({ client: pool, casing: 'snake_case' });

@@ -2,7 +2,7 @@ import {
   deleteItemAsync,
   getItemAsync,
   setItemAsync,
-  WHEN_UNLOCKED_THIS_DEVICE_ONLY,
+  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
 } from 'expo-secure-store';
 import type { TokenVault } from '../types';
 
@@ -10,6 +10,6 @@ const KEY = 'bidtayaar.session';
 
 export const vault: TokenVault = {
   read: () => getItemAsync(KEY),
-  write: (value) => setItemAsync(KEY, value, { keychainAccessible: WHEN_UNLOCKED_THIS_DEVICE_ONLY }),
+  write: (value) => setItemAsync(KEY, value, { keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY }),
   clear: () => deleteItemAsync(KEY),
 };

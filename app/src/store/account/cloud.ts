@@ -1,7 +1,7 @@
 import type { PullReply, Session } from '@bidtayaar/core/api';
 import type { Api } from '../../api/types';
 import type { Services } from '../../services/types';
-import { ownerOf, type Account, type Store } from '../state';
+import { newAccount, ownerOf, type Account, type Store } from '../state';
 import type { Persistence } from '../storage/persistence';
 import { markEverything, merged, type MergeChoice } from './merge';
 import { createSessionKeeper, type Authorised } from './session';
@@ -30,11 +30,14 @@ export function createCloud(store: Store, persistence: Persistence, services: Se
 
   function displacedBy(session: Session): Account | null {
     const owner = ownerOf(store.getState());
-    return owner?.id === session.user.id ? null : owner;
+    // By address, since the same person has a new id if the server has lost their account.
+    return owner?.email === session.user.email ? null : owner;
   }
 
   async function removeAccountData(): Promise<void> {
-    await persistence.wipe({ profile: store.getState().profile });
+    // The language stays, but unstamped, so that it doesn't replace the next person's.
+    const { profile } = store.getState();
+    await persistence.wipe({ profile: profile && { ...profile, updatedAt: 0 } });
     sync.status.setState(sync.status.getInitialState());
   }
 
@@ -51,17 +54,9 @@ export function createCloud(store: Store, persistence: Persistence, services: Se
       const owner = ownerOf(state);
       // Resuming compares everything afresh, which also mends a server that was restored from a backup.
       store.setState(
-        owner
+        owner?.id === session.user.id
           ? { account: { ...owner, phase: 'active', cursor: 0 }, pending: markEverything(state) }
-          : {
-              account: {
-                ...session.user,
-                phase: 'choosing',
-                cursor: 0,
-                lastSyncAt: null,
-                researchConsent: false,
-              },
-            },
+          : { account: newAccount(session, 'choosing'), pending: {} },
       );
       await persistence.flush();
     },

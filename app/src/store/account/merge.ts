@@ -21,6 +21,14 @@ export function realPlans(plans: Plans): Plan[] {
   return livePlans(plans).filter(hasContent);
 }
 
+/** The plan that was showing, unless it is empty or gone and a real one has just arrived. */
+export function planToShow(before: Saved, plans: Plans): string | null {
+  const showing = plans[before.activePlanId ?? ''];
+  if (showing && hasContent(showing)) return showing.id;
+  const arrivals = realPlans(plans).filter(({ id }) => !before.plans[id] || !hasContent(before.plans[id]));
+  return arrivals.sort((a, b) => lastEditOf(b) - lastEditOf(a))[0]?.id ?? before.activePlanId;
+}
+
 export function cloudPlans(pages: PullReply[]): Plans {
   return applyPull({ profile: null, plans: {}, pending: {}, cursor: 0 }, pages).plans;
 }
@@ -57,8 +65,9 @@ export function merged(
   const toSend = plansToSend(saved.plans, cloudPlans(pages), choice, now);
   const own = { profile: saved.profile, plans: Object.fromEntries(toSend.map((plan) => [plan.id, plan])) };
   const { cursor, ...records } = applyPull({ ...own, pending: markEverything(own), cursor: 0 }, pages);
-
-  const newestFirst = realPlans(records.plans).sort((a, b) => lastEditOf(b) - lastEditOf(a));
-  const shown = newestFirst.find((plan) => plan.id === saved.activePlanId) ?? newestFirst[0];
-  return { ...records, activePlanId: shown?.id ?? null, account: { ...account, phase: 'active', cursor } };
+  return {
+    ...records,
+    activePlanId: planToShow(saved, records.plans),
+    account: { ...account, phase: 'active', cursor },
+  };
 }

@@ -3,6 +3,7 @@ import { ApiError, failedWith } from '../../api/errors';
 import type { TokenVault } from '../../services/types';
 import type { Store } from '../state';
 import type { Persistence } from '../storage/persistence';
+import { storedSession } from './storedSession';
 
 /** Runs a signed-in call. It rejects if the sign-in ended meanwhile, so a late reply changes nothing. */
 export type Authorised = <Reply>(call: (token: string) => Promise<Reply>) => Promise<Reply>;
@@ -21,17 +22,15 @@ export function createSessionKeeper(
   persistence: Persistence,
   vault: TokenVault,
 ): SessionKeeper {
-  let held: string | null = null;
+  let held: Session | null = null;
 
-  // The token is kept with its owner's id, so that no crash can pair it with someone else's plans.
   function heldToken(): string | null {
     const { account } = store.getState();
-    const [ownerId, value] = held?.split(' ') ?? [];
-    return value && account && account.id === ownerId && account.phase !== 'expired' ? value : null;
+    return held && account?.id === held.user.id && account.phase !== 'expired' ? held.token : null;
   }
 
   async function token(): Promise<string | null> {
-    const stored = held ?? (await vault.read());
+    const stored = held ?? (await storedSession(vault));
     held ??= stored;
     return heldToken();
   }
@@ -69,9 +68,8 @@ export function createSessionKeeper(
   };
 
   async function keep(session: Session): Promise<void> {
-    const value = `${session.user.id} ${session.token}`;
-    await vault.write(value);
-    held = value;
+    await vault.write(JSON.stringify(session));
+    held = session;
   }
 
   return { authorised, token, keep, backToGuest, forgetDeletedAccount };

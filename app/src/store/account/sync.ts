@@ -1,7 +1,8 @@
 import { SYNC_LIMITS, type PullReply, type PushReply } from '@bidtayaar/core/api';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Api } from '../../api/types';
-import type { Account, Store } from '../state';
+import { isSignedIn, type Account, type Store } from '../state';
+import { planToShow } from './merge';
 import { adopt, applyPull, outgoing, type Replica } from './replica';
 import type { Authorised } from './session';
 
@@ -22,13 +23,24 @@ export function createSync(store: Store, api: Api, authorised: Authorised, now: 
   const status = createStore<SyncStatus>(() => ({ error: null, refused: [] }));
   let latest = Promise.resolve();
   let isWaiting = false;
+  let needsAnotherRound = false;
 
   /** One change to the store, so that records, marks and cursor are saved together. */
   function update(change: (replica: Replica) => Replica, details: Partial<Account> = {}): void {
-    const { profile, plans, pending, account } = store.getState();
+    const state = store.getState();
+    const { profile, plans, pending, account } = state;
     if (!account) return;
-    const { cursor, ...records } = change({ profile, plans, pending, cursor: account.cursor });
-    store.setState({ ...records, account: { ...account, ...details, cursor } });
+    const {
+      cursor,
+      isUnsettled = false,
+      ...records
+    } = change({ profile, plans, pending, cursor: account.cursor });
+    needsAnotherRound ||= isUnsettled;
+    store.setState({
+      ...records,
+      activePlanId: planToShow(state, records.plans),
+      account: { ...account, ...details, cursor },
+    });
   }
 
   async function push(): Promise<void> {
@@ -49,26 +61,26 @@ export function createSync(store: Store, api: Api, authorised: Authorised, now: 
     return page.hasMore ? [page, ...(await pullFrom(page.cursor))] : [page];
   }
 
-  /** True when a plan came back from deletion, which leaves more to send or fetch. */
-  async function pull(): Promise<boolean> {
+  async function pull(): Promise<void> {
     const before = store.getState().account;
     const pages = await pullFrom(before?.cursor ?? 0);
-    const { cursor, researchConsent } = pages.reduce((_, last) => last);
+    const { researchConsent } = pages.reduce((_, last) => last);
     // If the owner changed their consent during the pull, what the pull says of it is stale.
     const isConsentCurrent = before?.researchConsent === store.getState().account?.researchConsent;
     update((replica) => applyPull(replica, pages), {
       lastSyncAt: now(),
       ...(isConsentCurrent && { researchConsent }),
     });
-    return store.getState().account?.cursor !== cursor || pages.some((page) => page.revivedPlans.length > 0);
   }
 
   async function pushAndPull(): Promise<void> {
     isWaiting = false;
     try {
-      for (let again = true; again && store.getState().account?.phase === 'active';) {
+      needsAnotherRound = true;
+      while (needsAnotherRound && isSignedIn(store.getState())) {
+        needsAnotherRound = false;
         await push();
-        again = await pull();
+        await pull();
       }
       status.setState({ error: null });
     } catch (error) {

@@ -10,6 +10,7 @@ import {
 } from '@bidtayaar/core';
 import { helpDraftSchema } from '@bidtayaar/core/api';
 import * as v from 'valibot';
+import { APP_VERSION } from '../../config/identity';
 import { NOTHING_SAVED, type Saved } from '../state';
 import { DEVICE_KEY, FORMAT_VERSION, PLAN_KEY_PREFIX, REMOVED, type Entry } from './format';
 
@@ -62,6 +63,9 @@ function readDevice(value: StoredValue, saved: Saved): void {
   saved.pending.profile = saved.profile ? value.marks() : [];
   saved.activePlanId = value.field('activePlanId', v.nullable(v.string()), null);
   saved.account = value.field('account', v.nullable(accountSchema), null);
+  // An earlier version may have passed over records that this one understands.
+  const wasUpdated = value.field('appVersion', v.string(), '') !== APP_VERSION;
+  if (wasUpdated && saved.account) saved.account.cursor = 0;
   saved.helpDraft = value.field('helpDraft', v.nullable(v.lazy(() => helpDraftSchema)), null);
 }
 

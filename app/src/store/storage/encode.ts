@@ -1,18 +1,24 @@
-import { editedRecords, isStepItem, recordKey, type Plan } from '@bidtayaar/core';
+import { editedRecords, isStepItem, recordKey, type PlanRecord } from '@bidtayaar/core';
+import { APP_VERSION } from '../../config/identity';
 import type { Saved } from '../state';
 import { DEVICE_KEY, FORMAT_VERSION, PLAN_KEY_PREFIX, REMOVED, type Entry } from './format';
 
-function encodePlan(plan: Plan | undefined, pending: string[] = []): string {
-  // A tombstone is kept until the server has it, and for good only where the same id could come back.
-  const records = (plan ? editedRecords(plan) : []).filter(
-    (record) => !record.deleted || isStepItem(record.id) || pending.includes(recordKey(record)),
-  );
+function encodePlan(id: string, { plans, pending: marks, account }: Saved): string {
+  const [plan, pending = []] = [plans[id], marks[id]];
+  // An own step's tombstone goes once the server has it. Those of keyed steps and synced plans are few, and stay.
+  const isKept = (record: PlanRecord): boolean =>
+    !record.deleted ||
+    isStepItem(record.id) ||
+    (record.kind === 'plan' && account !== null) ||
+    pending.includes(recordKey(record));
+  const records = plan ? editedRecords(plan).filter(isKept) : [];
   return records.length === 0 ? REMOVED : JSON.stringify({ version: FORMAT_VERSION, records, pending });
 }
 
 function encodeDevice({ profile, pending, activePlanId, account, helpDraft }: Saved): string {
   return JSON.stringify({
     version: FORMAT_VERSION,
+    appVersion: APP_VERSION,
     records: profile ? [profile] : [],
     pending: pending.profile ?? [],
     activePlanId,
@@ -22,9 +28,10 @@ function encodeDevice({ profile, pending, activePlanId, account, helpDraft }: Sa
 }
 
 export function encodeKey(key: string, saved: Saved): Entry {
-  if (key === DEVICE_KEY) return [key, encodeDevice(saved)];
-  const id = key.slice(PLAN_KEY_PREFIX.length);
-  return [key, encodePlan(saved.plans[id], saved.pending[id])];
+  return [
+    key,
+    key === DEVICE_KEY ? encodeDevice(saved) : encodePlan(key.slice(PLAN_KEY_PREFIX.length), saved),
+  ];
 }
 
 /** The device key holds the sync cursor, so it comes last: iOS writes the keys of one call in turn. */

@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Services } from '../../services/types';
-import { NOTHING_SAVED, type Saved, type Store } from '../state';
+import { storedSession } from '../account/storedSession';
+import { newAccount, NOTHING_SAVED, type Saved, type Store } from '../state';
 import { decode, NewerFormatError } from './decode';
 import { changedKeys, encodeKey } from './encode';
 import { DEVICE_KEY, KEY_PREFIX, PLAN_KEY_PREFIX, REMOVED, SET_ASIDE_PREFIX, type Entry } from './format';
@@ -45,7 +46,10 @@ export function createPersistence(store: Store, { storage, vault, files, newId }
     // A key that is listed but gives no value was not read, and must not be taken for empty.
     if (entries.some(([, value]) => value === null)) throw new Error('A stored value could not be read');
     ({ saved: written, damaged } = decode(entries as Entry[]));
-    store.setState(written);
+    // Damage must not turn an account's plans into a guest's, for the next person to merge.
+    const isOwnerLost = !written.account && damaged.some(([key]) => key === DEVICE_KEY);
+    const session = isOwnerLost ? await storedSession(vault) : null;
+    store.setState(session ? { ...written, account: newAccount(session, 'expired') } : written);
     status.setState({ phase: 'ready', loss: damaged.length > 0 ? 'damaged' : null });
   }
 
