@@ -86,7 +86,7 @@ test('check 9: a merged guest plan is restored after a reinstall', async ({ phon
   await secondPhone.launch();
   await secondPhone.signIn(` ${email.toUpperCase()}`);
   await secondPhone.open('Eligibility');
-  await secondPhone.sees('₹8,00,00,000 · 8 crore');
+  await expect(secondPhone.field('turnover')).toHaveValue('8 crore');
   await expectCategory(secondPhone, 'Micro');
 });
 

@@ -142,8 +142,31 @@ test('when a sign-in lapses the plans stay, and another person must confirm thei
   await phone.sees(`Sign in again as ${email}`);
   await phone.sees('Chairs');
   await photograph(phone.page, 'en-expired');
+  await phone.tab('SaveProgress');
+  await phone.tap('account.signOut');
+  await phone.sees('We can’t check that your account has all your plans');
+  await phone.tap('common.cancel');
   await phone.beginSignIn(newEmail());
   await phone.tap('account.otherOwnerConfirm');
   await phone.tap('merge.merge');
   expect(await phone.planNames()).toEqual([]);
+});
+
+test('a tool closes when another phone deletes its plan', async ({ phone, secondPhone }) => {
+  const email = newEmail();
+  for (const name of ['Kept', 'Dropped']) await phone.newPlan(name);
+  await phone.signIn(email);
+  await phone.open('Pricing');
+
+  await secondPhone.launch();
+  await secondPhone.signIn(email);
+  await secondPhone.openPlans();
+  await secondPhone.control('button', 'Delete: Dropped').click();
+  await secondPhone.tap('common.delete');
+  await secondPhone.tab('SaveProgress');
+  await secondPhone.hasPending(0);
+
+  await phone.setOnline(true);
+  await phone.sees('That plan was deleted on another phone.');
+  await phone.sees('Your tools');
 });

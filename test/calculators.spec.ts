@@ -19,6 +19,7 @@ for (const [quote, ...findings] of [
     await expect(guest.text('The margin is negative')).toHaveCount(quote.gstRatePct ? 1 : 0);
     const report = await guest.report();
     await guest.open('Effort');
+    await expect(guest.text('more orders won’t help')).toHaveCount(quote.gstRatePct ? 1 : 0);
     for (const finding of findings) {
       await expect(guest.result).toContainText(finding);
       expect(report).toContain(finding);
@@ -65,6 +66,7 @@ test('revenue still computes when cautious exceeds optimistic, with a warning', 
     /₹36,00,000.*Your cautious figure is higher.*portal charges apply/,
   );
   await guest.sees('Above ₹10 lakh, you must win a bid');
+  await expect(guest.text(/^Example$/)).toHaveCount(2);
 });
 
 test('the saved file is the report, without phone numbers or addresses', async ({ guest, page }) => {

@@ -63,6 +63,10 @@ test('refused text stays in its field and never reaches storage', async ({ guest
   await guest.tab('SaveProgress');
   await guest.tap('help.title');
   for (const key of ['help.name', 'help.district', 'help.note']) await expectRefused(guest.input(key));
+  await guest.input('help.note').fill('Is ABCDE1234F enough?');
+  await guest.tap('common.back');
+  await guest.tap('help.title');
+  await expect(guest.input('help.note')).toHaveValue('Is *** enough?');
   await guest.openPlans();
   await guest.tap('plans.new');
   await expectRefused(guest.input('plans.name'));

@@ -8,7 +8,7 @@ test('an error waits until the field is left, names its cause, and takes the res
   await guest.fill({ turnover: '8 cr' });
   for (const key of '2 cr 50') {
     await guest.field('investment').pressSequentially(key);
-    await expect(guest.alerts).toHaveCount(0);
+    await expect(guest.alerts.or(guest.text('Please correct'))).toHaveCount(0);
   }
   await guest.field('investment').blur();
   await expect(guest.alerts).toHaveText(/The last number has no unit/);

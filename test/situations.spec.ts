@@ -142,6 +142,8 @@ test('an accountant keeps five clients apart', async ({ guest }) => {
   for (const [name, [, size]] of Object.entries(clients)) {
     await guest.openPlans();
     await guest.control('radio', name).click();
+    await guest.open('Pricing');
+    await guest.sees(name);
     const report = await guest.report();
     expect(report).toMatch(new RegExp(`\n${name}\n.*Your business size: ${size}`, 's'));
     expect(report.includes('- PAN available')).toBe(name !== 'Mill');

@@ -92,3 +92,16 @@ test('a screen that throws shows a way back and loses nothing', async () => {
   await press('button', 'Go to Home');
   expect(screen.getByText('₹12 L to ₹18 L')).toBeVisible();
 });
+
+test.each([
+  ['Home', [/^Learn,/], 'Common pitfalls'],
+  ['Home', ['Settings', 'About BidTayaar'], 'What is stored where'],
+  ['Home', [/^Change plan/, 'New plan'], 'Plan name'],
+  ['Save progress', ['Sign in with email'], 'Email address'],
+  ['Save progress', ['Help request'], 'Language for the reply'],
+])('from %s, %p opens', async (tab, buttons, text) => {
+  await launch();
+  await press('tab', tab);
+  for (const name of buttons) await press('button', name);
+  expect(screen.getByText(text)).toBeVisible();
+});

@@ -9,6 +9,7 @@ import {
   setAnswers,
 } from '@bidtayaar/core';
 import { randomUUID } from 'node:crypto';
+import { APP_VERSION } from '../src/config/identity';
 import { activePlan, livePlans, pendingChanges } from '../src/store/state';
 import version1 from './formats/version1.json';
 import { memoryDevice } from './support/device';
@@ -31,9 +32,23 @@ test('format version 1 opens whole', async () => {
   await device.start();
   const { account, helpDraft, activePlanId, records } = version1[DEVICE_KEY];
   expect(device.status).toEqual({ phase: 'ready', notSaved: false, loss: null });
-  expect(device.state).toMatchObject({ account, helpDraft, activePlanId, profile: records[0] });
+  expect(device.state).toMatchObject({
+    account: { ...account, cursor: expect.any(Number) },
+    helpDraft,
+    activePlanId,
+    profile: records[0],
+  });
   expect(editedRecords(activePlan(device.state))).toEqual(version1[PLAN_KEY].records);
   expect(pendingChanges(device.state)).toBe(9);
+});
+
+test.each([
+  [APP_VERSION, 7],
+  ['0.0.1', 0],
+])('stored by version %s, the sync cursor opens as %d', async (appVersion, cursor) => {
+  const device = storedDevice({ [DEVICE_KEY]: { ...version1[DEVICE_KEY], appVersion } });
+  await device.start();
+  expect(device.state.account.cursor).toBe(cursor);
 });
 
 test('nothing is written while a slow read is under way', async () => {

@@ -1,8 +1,12 @@
 import {
+  FIGURE_RULES,
+  figureText,
   formatNumber,
   formatRupees,
   formatWholeRupees,
   shortAmount,
+  type Figure,
+  type FigureName,
   type Quantity,
   type ShortAmount,
 } from '@bidtayaar/core';
@@ -32,4 +36,11 @@ export function readBack(t: TFunction, paise: number): string {
   if (!short) return formatRupees(paise);
   const amount = inWords(t, short, 'long');
   return `${formatRupees(paise)} · ${short.isExact ? amount : t('amount.over', { amount })}`;
+}
+
+/** The text that a field opens with: "130 crore" where that is exact, so that nobody has to count zeros. */
+export function fieldText(t: TFunction, name: FigureName, figure: Figure): string {
+  const short =
+    FIGURE_RULES[name].kind === 'money' && typeof figure === 'number' ? shortAmount(figure) : null;
+  return short?.isExact ? inWords(t, short, 'long').replace(',', '') : figureText(name, figure);
 }

@@ -22,6 +22,9 @@ export function figureValueText(t: TFunction, name: FigureName, value: number): 
 
 export function figureProblemText(t: TFunction, name: FigureName, problem: FigureProblem): string {
   if (problem === 'zero' && name === 'competitorQuote') return t('numberProblem.zeroQuote');
+  const isMoney = FIGURE_RULES[name].kind === 'money';
+  if (problem === 'decimals' && isMoney) return t('numberProblem.paise');
+  if (problem === 'unknownWord' && !isMoney) return t('numberProblem.notPlain');
   const max = figureValueText(t, name, FIGURE_RULES[name].max);
   return t(`numberProblem.${problem}`, { max, field: t(`fields.${name}.label`) });
 }

@@ -22,7 +22,8 @@ export function toolSummary(texts: Texts, plan: Plan, tool: Tool): string | null
       return categoryName(texts, assessEligibility(answers.plan).category);
     case 'Revenue': {
       const { result } = estimateRevenue(answers.revenue);
-      return result && revenueRange(t, result);
+      const mark = answers.revenue.isDefault ? `${t('common.example')}: ` : '';
+      return result && mark + revenueRange(t, result);
     }
     case 'Pricing': {
       const { result } = workOutPricing(answers.pricing);

@@ -6,7 +6,16 @@ const registration = jest.spyOn(AppRegistry, 'registerComponent');
 jest.requireActual('../../index');
 const PhoneApp = registration.mock.calls.findLast(([name]) => name === 'main')[1]();
 
-export const settle = () => act(() => jest.advanceTimersByTimeAsync(200));
+// A browser shows text anywhere, but a phone refuses it outside a Text.
+const strayText = (node) =>
+  node?.type === 'Text'
+    ? []
+    : (node?.children ?? []).flatMap((child) => (typeof child === 'string' ? [child] : strayText(child)));
+
+export async function settle() {
+  await act(() => jest.advanceTimersByTimeAsync(200));
+  expect([screen.toJSON()].flat().flatMap(strayText)).toEqual([]);
+}
 
 beforeEach(async () => {
   jest.useFakeTimers();

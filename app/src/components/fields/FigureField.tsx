@@ -14,11 +14,12 @@ import { Keyboard, type TextInput } from 'react-native';
 import { useTexts } from '../../i18n/texts';
 import { useRuntime, useSaved } from '../../store/hooks';
 import { activePlan } from '../../store/state';
-import { readBack } from '../../wording/amounts';
+import { fieldText, readBack } from '../../wording/amounts';
 import { figureProblemText } from '../../wording/problems';
 import { Tag } from '../Tag';
+import { LastFieldContext, TypingContext } from './FigureForm';
 import { TextField } from './TextField';
-import { LastFieldContext, UnitChips } from './UnitChips';
+import { UnitChips } from './UnitChips';
 
 // More typing cannot mend these, so they need not wait until the field is left.
 const SHOWN_AT_ONCE: FigureProblem[] = [
@@ -45,14 +46,18 @@ export function FigureField({ name, isOptional, conflict, beside, autoFocus }: P
   const { editPlan } = useRuntime();
   const figure = useSaved((state) => figureOf(activePlan(state), name));
   const { t } = useTexts();
-  const lastField = useContext(LastFieldContext);
+  const [lastField, setLastField] = useContext(LastFieldContext);
+  const [typingIn, setTypingIn] = useContext(TypingContext);
+  const isTyping = typingIn === name;
   const input = useRef<TextInput>(null);
   const [typed, setTyped] = useState<{ text: string; figure: Figure } | null>(null);
-  const [stage, setStage] = useState<'untouched' | 'typing' | 'left'>('untouched');
+  const [wasLeft, setLeft] = useState(false);
 
   // What was typed stands for as long as it means the stored figure; sync may bring another.
-  const storedText = figureText(name, figure);
-  const text = typed && figureText(name, typed.figure) === storedText ? typed.text : storedText;
+  const text =
+    typed && figureText(name, typed.figure) === figureText(name, figure)
+      ? typed.text
+      : fieldText(t, name, figure);
 
   // The chips read the text through a ref, so that a keystroke need not redraw them.
   const latestText = useRef(text);
@@ -62,15 +67,15 @@ export function FigureField({ name, isOptional, conflict, beside, autoFocus }: P
 
   // Android's back button hides the keyboard without taking focus from the field.
   useEffect(() => {
-    if (stage !== 'typing') return;
-    const watch = Keyboard.addListener('keyboardDidHide', () => setStage('left'));
+    if (!isTyping) return;
+    const watch = Keyboard.addListener('keyboardDidHide', () => setTypingIn(null));
     return (): void => watch.remove();
-  }, [stage]);
+  }, [isTyping, setTypingIn]);
 
   function type(next: string): void {
     const reading = readFigure(name, next);
     setTyped({ text: next, figure: reading.figure });
-    setStage('typing');
+    setTypingIn(name);
     editPlan(setFigure(name, reading.figure));
   }
 
@@ -82,8 +87,8 @@ export function FigureField({ name, isOptional, conflict, beside, autoFocus }: P
 
   function shownProblem(): FigureProblem | null {
     const { problem } = readFigure(name, text);
-    if (problem === 'empty' && (isOptional || stage === 'untouched')) return null;
-    return problem && (stage !== 'typing' || SHOWN_AT_ONCE.includes(problem)) ? problem : null;
+    if (problem === 'empty' && (isOptional || !(typed || wasLeft))) return null;
+    return problem && (!isTyping || SHOWN_AT_ONCE.includes(problem)) ? problem : null;
   }
 
   const { kind } = FIGURE_RULES[name];
@@ -100,14 +105,18 @@ export function FigureField({ name, isOptional, conflict, beside, autoFocus }: P
       beside={isOptional ? <Tag label={t('common.optional')} /> : beside}
       value={text}
       onChangeText={type}
-      onFocus={() => lastField.setName(name)}
-      onBlur={() => setStage('left')}
+      onFocus={() => setLastField(name)}
+      onBlur={() => {
+        setLeft(true);
+        if (isTyping) setTypingIn(null);
+      }}
+      enterKeyHint="done"
       inputMode="decimal"
       autoComplete="off"
       autoCorrect={false}
       autoFocus={autoFocus}
     >
-      {kind === 'money' && lastField.name === name && <UnitChips onPick={addUnit} />}
+      {kind === 'money' && lastField === name && <UnitChips onPick={addUnit} />}
     </TextField>
   );
 }

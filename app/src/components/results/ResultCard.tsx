@@ -1,11 +1,10 @@
 import type { Gap } from '@bidtayaar/core';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useTexts } from '../../i18n/texts';
 import { corners, space, tones, type Tone } from '../../theme';
-import { gapsText } from '../../wording/problems';
 import { AppText, Hint } from '../AppText';
 import { layout } from '../layout';
+import { Gaps } from './Gaps';
 
 // A longer headline would take several lines at display size.
 const LONG_HEADLINE = 24;
@@ -28,7 +27,6 @@ export function ResultCard({
   tone = 'info',
   children,
 }: Props): ReactNode {
-  const { t } = useTexts();
   const { ink, ground } = tones[headline === null ? 'neutral' : tone];
   return (
     <View testID="result" style={[layout.card, styles.card]}>
@@ -37,7 +35,7 @@ export function ResultCard({
           {title}
         </AppText>
         {headline === null ? (
-          <AppText color="muted">{gapsText(t, gaps)}</AppText>
+          <Gaps gaps={gaps} />
         ) : (
           <AppText size={headline.length > LONG_HEADLINE ? 'title' : 'display'} bold style={{ color: ink }}>
             {headline}

@@ -4,9 +4,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTexts } from '../../i18n/texts';
+import { useSaved } from '../../store/hooks';
+import { activePlan } from '../../store/state';
 import { column, gradients, sizes, space } from '../../theme';
+import { planName } from '../../wording/plans';
 import { AppText } from '../AppText';
 import { IconButton } from '../Button';
+import { layout } from '../layout';
 
 export function BackButton(): ReactNode {
   const { t } = useTexts();
@@ -21,15 +25,40 @@ export function BackButton(): ReactNode {
   );
 }
 
-export function Header({ title, isTab }: { title: string; isTab?: boolean }): ReactNode {
+function OpenPlanName(): ReactNode {
+  const { t } = useTexts();
+  const name = useSaved((state) => {
+    const hasSeveral = Object.values(state.plans).filter((each) => !each.plan.deleted).length > 1;
+    return hasSeveral && planName(t, activePlan(state), state.plans);
+  });
+  return (
+    name !== false && (
+      <AppText size="caption" color="surface" numberOfLines={1} style={styles.title}>
+        {name}
+      </AppText>
+    )
+  );
+}
+
+interface Props {
+  title: string;
+  isTab?: boolean;
+  /** For a screen that edits a plan: says which, when there are several. */
+  namesPlan?: boolean;
+}
+
+export function Header({ title, isTab, namesPlan }: Props): ReactNode {
   const insets = useSafeAreaInsets();
   return (
     <LinearGradient colors={gradients.deep} style={{ paddingTop: insets.top }}>
       <View style={[styles.bar, !isTab && styles.balanced]}>
         {!isTab && <BackButton />}
-        <AppText role="heading" size="title" color="surface" bold style={styles.title}>
-          {title}
-        </AppText>
+        <View style={layout.fill}>
+          <AppText role="heading" size="title" color="surface" bold style={styles.title}>
+            {title}
+          </AppText>
+          {namesPlan && <OpenPlanName />}
+        </View>
       </View>
     </LinearGradient>
   );
@@ -44,5 +73,5 @@ const styles = StyleSheet.create({
     padding: space.xs,
   },
   balanced: { paddingRight: sizes.control + space.xs },
-  title: { flex: 1, textAlign: 'center' },
+  title: { textAlign: 'center' },
 });

@@ -4,12 +4,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTexts } from '../../i18n/texts';
 import type { Tool } from '../../navigation/routes';
 import { space } from '../../theme';
-import { UnitChipsProvider } from '../fields/UnitChips';
+import { FigureForm } from '../fields/FigureForm';
 import { layout } from '../layout';
 import { ResultStrip } from '../results/ResultStrip';
 import { FormScroll, type Scroller } from './FormScroll';
 import { Header } from './Header';
 import { Page } from './Screen';
+import { useLeaveWithPlan } from './useLeaveWithPlan';
 
 // How much of the result card must show for its main figure to be read.
 const HEADLINE_HEIGHT = 84;
@@ -25,6 +26,7 @@ interface Props {
 export function ToolScreen({ tool, inputs, children }: Props): ReactNode {
   const { t } = useTexts();
   const insets = useSafeAreaInsets();
+  useLeaveWithPlan();
   const scroller = useRef<Scroller>(null);
   const geometry = useRef({ resultTop: 0, offset: 0, height: Infinity });
   const [isResultBelow, setResultBelow] = useState(false);
@@ -41,19 +43,21 @@ export function ToolScreen({ tool, inputs, children }: Props): ReactNode {
 
   return (
     <Page>
-      <Header title={t(`tools.${tool}.title`)} />
+      <Header title={t(`tools.${tool}.title`)} namesPlan />
       <View
         style={layout.fill}
         onLayout={({ nativeEvent }) => measure({ height: nativeEvent.layout.height })}
       >
         <FormScroll ref={scroller} bottomInset={insets.bottom} onScroll={(offset) => measure({ offset })}>
-          <View
-            style={styles.inputs}
-            onLayout={({ nativeEvent }) => measure({ resultTop: nativeEvent.layout.height + 2 * space.md })}
-          >
-            <UnitChipsProvider>{inputs}</UnitChipsProvider>
-          </View>
-          {children}
+          <FigureForm>
+            <View
+              style={styles.inputs}
+              onLayout={({ nativeEvent }) => measure({ resultTop: nativeEvent.layout.height + 2 * space.md })}
+            >
+              {inputs}
+            </View>
+            {children}
+          </FigureForm>
         </FormScroll>
         <ResultStrip tool={tool} isShown={isResultBelow} onPress={showResult} />
       </View>

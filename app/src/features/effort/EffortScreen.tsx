@@ -62,7 +62,7 @@ function VerdictCard(): ReactNode {
     >
       {result && verdict !== 'incomplete' ? (
         <>
-          <AppText>{t(`effort.because.${verdict}`)}</AppText>
+          <AppText>{t(`effort.because.${result.hasMargin ? verdict : 'noMargin'}`)}</AppText>
           <AppText size="small" color="heading" bold>
             {t('effort.netTitle')}
           </AppText>
@@ -88,7 +88,8 @@ export function EffortScreen(): ReactNode {
 
   return (
     <ToolScreen tool="Effort" inputs={inputs}>
-      <VerdictCard /> <NextToolButton after="Effort" />
+      <VerdictCard />
+      <NextToolButton after="Effort" />
     </ToolScreen>
   );
 }

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Hint } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { layout } from '../../components/layout';
+import { Gaps } from '../../components/results/Gaps';
 import { useTexts } from '../../i18n/texts';
 import { gapsText } from '../../wording/problems';
 
@@ -30,7 +31,7 @@ export function MissingInputs({ gaps, revenueIsExample }: Effort): ReactNode {
   const { t } = useTexts();
   return (
     <>
-      {gaps.effort.length > 0 && <Hint>{gapsText(t, gaps.effort)}</Hint>}
+      {gaps.effort.length > 0 && <Gaps gaps={gaps.effort} />}
       <ToolToFinish
         tool="Revenue"
         reason={revenueIsExample ? t('effort.onlyExamples') : gapsText(t, gaps.revenue)}

@@ -89,7 +89,8 @@ export function PricingScreen(): ReactNode {
   return (
     <ToolScreen tool="Pricing" inputs={inputs}>
       <AfterFirstPaint>
-        <PricingResult /> <NextToolButton after="Pricing" />
+        <PricingResult />
+        <NextToolButton after="Pricing" />
       </AfterFirstPaint>
     </ToolScreen>
   );

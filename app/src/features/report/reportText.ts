@@ -119,6 +119,10 @@ export function reportSections(texts: Texts, plan: Plan, name: string, now: numb
   const step = nextStep(plan);
   const unfilled = [t('common.notCalculated')];
   const masked = (ownWords: string): string => maskContacts(ownWords, t('report.hidden'));
+  const nextSteps = [
+    ...(step.kind === 'report' ? [] : [masked(nextStepText(t, step))]),
+    ...(remaining.some((item) => item.key === 'register') ? [t('report.register', legal)] : []),
+  ];
 
   return [
     { title: t('report.heading'), lines: [masked(name), formatDay(t, now)] },
@@ -144,10 +148,7 @@ export function reportSections(texts: Texts, plan: Plan, name: string, now: numb
     },
     {
       title: t('report.nextSteps'),
-      lines:
-        step.kind === 'report'
-          ? [t('report.none')]
-          : [`- ${masked(nextStepText(t, step))}`, `- ${t('report.register', legal)}`],
+      lines: nextSteps.length > 0 ? nextSteps.map((line) => `- ${line}`) : [t('report.none')],
     },
     { lines: [t('app.rulesChecked', legal), t('app.disclaimer')] },
   ];

@@ -1,4 +1,12 @@
-import { buyingMethod, figureOf, numberOf, type Case } from '@bidtayaar/core';
+import {
+  buyingMethod,
+  figureOf,
+  numberOf,
+  type Case,
+  type Figure,
+  type FigureName,
+  type RevenueInput,
+} from '@bidtayaar/core';
 import type { ReactNode } from 'react';
 import { Card } from '../../components/Card';
 import { FigureField } from '../../components/fields/FigureField';
@@ -17,13 +25,19 @@ function HowItIsBought({ which }: { which: Case }): ReactNode {
   return method && <Notice text={t(`revenue.bought.${method}`, legal)} />;
 }
 
-export function CaseFields({ which, isExample }: { which: Case; isExample: boolean }): ReactNode {
+function ExampleField({ name, example }: { name: FigureName; example?: Figure }): ReactNode {
   const { t } = useTexts();
-  const tag = isExample && <Tag tone="caution" label={t('common.example')} />;
+  const isExample = useSaved((state) => figureOf(activePlan(state), name) === example);
+  return <FigureField name={name} beside={isExample && <Tag tone="caution" label={t('common.example')} />} />;
+}
+
+export function CaseFields({ which, examples }: { which: Case; examples: RevenueInput | null }): ReactNode {
+  const { t } = useTexts();
   return (
     <Card title={t(`revenue.caseTitle.${which}`)}>
-      <FigureField name={`${which}OrderValue`} beside={tag} />
-      <FigureField name={`${which}OrdersPerMonth`} beside={tag} />
+      {([`${which}OrderValue`, `${which}OrdersPerMonth`] as const).map((name) => (
+        <ExampleField key={name} name={name} example={examples?.[name]} />
+      ))}
       <HowItIsBought which={which} />
     </Card>
   );

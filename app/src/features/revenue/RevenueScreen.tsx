@@ -9,7 +9,7 @@ import {
   type Revenue,
 } from '@bidtayaar/core';
 import type { TFunction } from 'i18next';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { AfterFirstPaint } from '../../components/AfterFirstPaint';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
@@ -20,7 +20,7 @@ import { Working } from '../../components/results/Working';
 import { NextToolButton } from '../../components/screen/NextToolButton';
 import { ToolScreen } from '../../components/screen/ToolScreen';
 import { useTexts } from '../../i18n/texts';
-import { useAnswers, useRuntime, useSaved } from '../../store/hooks';
+import { useAnswers, useRuntime } from '../../store/hooks';
 import { activePlan } from '../../store/state';
 import { revenueFindings, revenueRange, type Row } from '../../wording/calculators';
 import { CaseFields } from './CaseFields';
@@ -60,22 +60,27 @@ function RevenueResult(): ReactNode {
 
 export function RevenueScreen(): ReactNode {
   const { t } = useTexts();
-  const { editPlan } = useRuntime();
-  const isExample = useSaved((state) => answersOf(activePlan(state)).revenue.isDefault);
+  const { store, editPlan } = useRuntime();
+  // Kept for the whole visit: editing one field must not unmark the others, nor move the page under the keyboard.
+  const [examples, setExamples] = useState(() => {
+    const input = answersOf(activePlan(store.getState())).revenue;
+    return input.isDefault ? input : null;
+  });
+
+  function accept(): void {
+    editPlan(setAnswers('revenue', { isDefault: false }));
+    setExamples(null);
+  }
+
   const inputs = (
     <>
-      {isExample && (
+      {examples && (
         <Notice text={t('revenue.examples')}>
-          <Button
-            look="link"
-            icon="checkmark"
-            label={t('revenue.accept')}
-            onPress={() => editPlan(setAnswers('revenue', { isDefault: false }))}
-          />
+          <Button look="link" icon="checkmark" label={t('revenue.accept')} onPress={accept} />
         </Notice>
       )}
       {CASES.map((which) => (
-        <CaseFields key={which} which={which} isExample={isExample} />
+        <CaseFields key={which} which={which} examples={examples} />
       ))}
     </>
   );

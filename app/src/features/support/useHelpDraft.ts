@@ -1,4 +1,4 @@
-import { readText } from '@bidtayaar/core';
+import { containsIdentifier, plainForm, tidyText } from '@bidtayaar/core';
 import { readContact, type HelpDraft } from '@bidtayaar/core/api';
 import { useState } from 'react';
 import { useTexts } from '../../i18n/texts';
@@ -10,19 +10,24 @@ interface Drafting {
   clear(): void;
 }
 
-/** The draft as it may be stored: without what the guard refuses. */
+// Room for a note that still needs trimming, but not for a paste that storage could not read back.
+const LONGEST_KEPT = 10_000;
+
+/** If the guard refuses the text, each word with a digit is starred out and the rest is kept. */
+function withoutIdentifiers(typed: string): string {
+  const text = typed.slice(0, LONGEST_KEPT);
+  if (!containsIdentifier(tidyText(text))) return text;
+  return text.replace(/\S+/g, (word) => (/\d/.test(plainForm(word)) ? '***' : word));
+}
+
 function storable(draft: HelpDraft): HelpDraft {
-  const keep = (field: 'name' | 'district' | 'note'): string =>
-    readText(field, draft[field]).ok ? draft[field] : '';
   const { contactMethod, contactValue } = draft;
-  const isContactSafe =
-    readContact(contactMethod, contactValue) !== null || readText('name', contactValue).ok;
   return {
     ...draft,
-    name: keep('name'),
-    district: keep('district'),
-    note: keep('note'),
-    contactValue: isContactSafe ? contactValue : '',
+    name: withoutIdentifiers(draft.name),
+    district: withoutIdentifiers(draft.district),
+    note: withoutIdentifiers(draft.note),
+    contactValue: readContact(contactMethod, contactValue) ? contactValue : withoutIdentifiers(contactValue),
   };
 }
 

@@ -1,6 +1,6 @@
 import type { PullReply } from '@bidtayaar/core/api';
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Hint } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Confirmation, Dialog } from '../../../components/Dialog';
@@ -61,7 +61,9 @@ export function MergeDialog(): ReactNode {
           )}
         </>
       )}
-      <Button look="link" label={t('merge.cancel')} onPress={close} />
+      <Button look="link" style={styles.cancel} label={t('merge.cancel')} onPress={close} />
     </Dialog>
   );
 }
+
+const styles = StyleSheet.create({ cancel: { alignSelf: 'stretch', justifyContent: 'center' } });

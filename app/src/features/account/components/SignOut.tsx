@@ -13,12 +13,14 @@ export function SignOut(): ReactNode {
   const { t } = useTexts();
   const { store, cloud } = useRuntime();
   const task = useTask();
-  const [unsynced, setUnsynced] = useState(0);
+  const [warning, setWarning] = useState<string | null>(null);
 
   async function syncThenSignOut(): Promise<void> {
     await cloud().sync.run();
-    const left = pendingChanges(store.getState());
-    if (left > 0) setUnsynced(left);
+    const state = store.getState();
+    const count = pendingChanges(state);
+    if (count > 0) setWarning(t('account.signOutBody', { count }));
+    else if (state.account?.phase === 'expired') setWarning(t('account.signOutUnchecked'));
     else await cloud().signOut();
   }
 
@@ -33,14 +35,14 @@ export function SignOut(): ReactNode {
         busy={task.busy}
         onPress={() => task.run(syncThenSignOut)}
       />
-      {unsynced > 0 && (
+      {warning !== null && (
         <ConfirmDialog
           title={t('account.signOutTitle')}
-          body={t('account.signOutBody', { count: unsynced })}
+          body={warning}
           confirmLabel={t('account.signOutAnyway')}
-          onClose={() => setUnsynced(0)}
+          onClose={() => setWarning(null)}
           onConfirm={() => {
-            setUnsynced(0);
+            setWarning(null);
             task.run(cloud().signOut);
           }}
         />

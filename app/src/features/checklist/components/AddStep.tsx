@@ -18,7 +18,7 @@ export function AddStep({ hasOwnSteps, onAdded }: { hasOwnSteps: boolean; onAdde
       label={t('checklist.newStep')}
       hint={hasOwnSteps ? undefined : t('checklist.empty')}
       action={<Button label={t('checklist.add')} onPress={text.onSubmitEditing} />}
-      submitBehavior="submit"
+
       {...text}
     />
   );

@@ -49,7 +49,7 @@ export function ChecklistScreen(): ReactNode {
 
   return (
     <Page>
-      <Header title={t('checklist.title')} isTab />
+      <Header title={t('checklist.title')} isTab namesPlan />
       <Progress remaining={remaining.length} percent={percentDone} />
       <View style={styles.list}>
         <FlashList
