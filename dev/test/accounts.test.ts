@@ -163,6 +163,17 @@ describe('syncing', () => {
     expect([phone.names(), checklistOf(activePlan(phone.state)).total]).toEqual([['Cloud'], 10]);
   });
 
+  test('when a plan comes back, a third phone resends the children that only it still has', async () => {
+    const { phone, other, email } = await twoPhones();
+    const reviver = await newPhone(server, { now: () => Date.now() + 60_000 });
+    await reviver.signIn(email);
+    other.app.editPlan(addItem(randomUUID(), 'Only here'));
+    phone.app.deletePlan(activePlan(phone.state).id);
+    rename(reviver, 'Back');
+    for (const each of [other, phone, reviver, other, phone]) await each.sync();
+    expect([phone.names(), checklistOf(activePlan(phone.state)).total]).toEqual([['Back'], 10]);
+  });
+
   test('a record from a newer app holds up no other', async () => {
     const { phone, other } = await twoPhones();
     phone.app.setLanguage('hi');
