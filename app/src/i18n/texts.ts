@@ -10,10 +10,18 @@ export interface Texts {
   legal: Record<string, string | number>;
 }
 
+/** A text with no parameters is the same every time, and a keystroke asks for a dozen of them. */
+function remembering(t: TFunction): TFunction {
+  const translate = t as (key: string, values?: object) => string;
+  const known: Record<string, string> = {};
+  return ((key: string, values?: object) =>
+    values ? translate(key, values) : (known[key] ??= translate(key))) as TFunction;
+}
+
 export function textsFor(t: TFunction, language: Language): Texts {
   let legal: Texts['legal'] | undefined;
   return {
-    t,
+    t: remembering(t),
     language,
     get legal(): Texts['legal'] {
       return (legal ??= legalFigures(t));

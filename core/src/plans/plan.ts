@@ -100,15 +100,15 @@ export function findRecord(plan: Plan, { kind, id }: PlanRecord): PlanRecord | u
 
 /** Puts records in their places. A deleted plan keeps nothing but its tombstone. */
 export function withRecords(plan: Plan, records: PlanRecord[]): Plan {
-  const items = records.filter((record) => record.kind === 'item').map((item) => [item.id, item] as const);
-  const sections = records
-    .filter((record) => record.kind !== 'item')
-    .map((each) => [each.kind, each] as const);
-  const next: Plan = {
-    ...plan,
-    ...Object.fromEntries(sections),
-    items: items.length > 0 ? { ...plan.items, ...Object.fromEntries(items) } : plan.items,
-  };
+  const next = { ...plan };
+  for (const record of records) {
+    if (record.kind !== 'item') {
+      Object.assign(next, { [record.kind]: record });
+      continue;
+    }
+    if (next.items === plan.items) next.items = { ...plan.items };
+    next.items[record.id] = record;
+  }
   return next.plan.deleted ? { ...blankPlan(plan.id), plan: next.plan } : next;
 }
 

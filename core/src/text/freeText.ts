@@ -11,7 +11,8 @@ type TextReading = { ok: true; text: string } | { ok: false; reason: TextProblem
 export function readText(field: TextField, typed: string): TextReading {
   const text = field === 'note' ? tidyText(typed) : tidyLine(typed);
   if (text === '' && field !== 'note') return { ok: false, reason: 'empty' };
-  if (characterCount(text) > TEXT_LIMITS[field]) return { ok: false, reason: 'tooLong' };
+  const limit = TEXT_LIMITS[field];
+  if (text.length > limit && characterCount(text) > limit) return { ok: false, reason: 'tooLong' };
   if (containsIdentifier(text)) return { ok: false, reason: 'identifier' };
   return { ok: true, text };
 }

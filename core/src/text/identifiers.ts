@@ -1,5 +1,6 @@
 import { plainForm } from './normalise';
 
+const FOUR_DIGITS = /^(?:\D*\d){4}/;
 const JOINED_PAN = /[a-z]{5}\d{4}[a-z]/i;
 const SPLIT_PAN =
   /(pan(?:\W*(?:no|number|card|is))*\W*|^|[^a-z])([a-z]{5})[\s._/-]*\d{4}(?=([\s._/-]*[a-z](?![a-z]).{0,3}))/gi;
@@ -47,7 +48,7 @@ function isAadhaarRun(run: string, isNamed: boolean): boolean {
 /** Whether text holds something shaped like a PAN (alone or inside a GSTIN) or an Aadhaar number. */
 export function containsIdentifier(text: string): boolean {
   const plain = plainForm(text);
-  if (!/\d/.test(plain)) return false;
+  if (!FOUR_DIGITS.test(plain)) return false;
   const namesAadhaar = AADHAAR_BY_NAME.test(plain);
   return (
     JOINED_PAN.test(plain) ||

@@ -25,7 +25,7 @@ export function tidyText(text: string): string {
 }
 
 export function tidyLine(text: string): string {
-  return tidyText(text).replace(/\s+/g, ' ');
+  return tidyText(text).replace(/\s{2,}|[^\S ]/g, ' ');
 }
 
 export function characterCount(text: string): number {

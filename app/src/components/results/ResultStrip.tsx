@@ -24,7 +24,7 @@ export function ResultStrip({ tool, isShown, onPress }: Props): ReactNode {
   const texts = useTexts();
   const { t } = texts;
   const insets = useSafeAreaInsets();
-  const summary = useSaved((state) => toolSummary(texts, activePlan(state), tool));
+  const summary = toolSummary(texts, useSaved(activePlan), tool);
   useAnnouncement(summary);
   if (!isShown || summary === null) return null;
   return (

@@ -20,6 +20,8 @@ import { useStepActions } from '../useStepActions';
 
 // Left on, the list would follow a moved row and seem not to have changed.
 const FREE_SCROLL = { disabled: true };
+// By default the first rows are drawn and measured two at a time.
+const FIRST_SCREENFUL = { initialDrawBatchSize: 10 };
 
 function keepInView(list: FlashListRef<ChecklistItem>, index: number): void {
   const { startIndex, endIndex } = list.computeVisibleIndices();
@@ -68,6 +70,7 @@ export function ChecklistScreen(): ReactNode {
             />
           )}
           maintainVisibleContentPosition={FREE_SCROLL}
+          overrideProps={FIRST_SCREENFUL}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.rows}
         />
