@@ -24,6 +24,7 @@ export class Phone {
   }
 
   speak(language) {
+    this.language = language;
     this.t = createI18n(language).t;
   }
 
@@ -174,11 +175,13 @@ export class Phone {
     return this.page.getByRole('radio').evaluateAll((rows) => rows.map((row) => row.ariaLabel));
   }
 
-  async changeLanguage(language) {
+  async changeLanguage(language, look) {
     await this.tab('Home');
     await this.tap('settings.title');
     await this.page.getByRole('button', { name: this.t('language.title') }).click();
+    await look?.('language');
     await this.pickLanguage(language);
+    await this.sees(this.t('home.yourTools'));
   }
 
   async report() {

@@ -86,7 +86,7 @@ export async function tourOtherScreens(phone, look, email) {
   await phone.tap('common.next', { screen: t('tools.PortalSteps.title') });
   await look('portal-steps');
 
-  await phone.tab('Home');
+  await phone.changeLanguage(phone.language, look);
   await phone.tap('settings.title');
   await look('settings');
   await phone.tap('settings.about');

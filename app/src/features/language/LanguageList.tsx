@@ -11,8 +11,8 @@ import { useTexts } from '../../i18n/texts';
 import { useRuntime } from '../../store/hooks';
 import { space } from '../../theme';
 
-/** Each language in its own script. `leadsOn` shows that the marked one is also the way forward. */
-export function LanguageList({ leadsOn }: { leadsOn?: boolean }): ReactNode {
+/** Each language in its own script. One tap chooses it and leads on. */
+export function LanguageList({ onChosen }: { onChosen?: () => void }): ReactNode {
   const { t, language: chosen } = useTexts();
   const { setLanguage } = useRuntime();
   const [hasFonts, setHasFonts] = useState(false);
@@ -27,20 +27,23 @@ export function LanguageList({ leadsOn }: { leadsOn?: boolean }): ReactNode {
           key={language}
           aria-label={LANGUAGE_PACKS[language].name}
           isChosen={language === chosen}
-          onPress={() => setLanguage(language)}
+          onPress={() => {
+            setLanguage(language);
+            onChosen?.();
+          }}
           style={styles.row}
         >
           <View style={[layout.fill, layout.ends]}>
             <AppText size="title" language={hasFonts ? language : undefined}>
               {LANGUAGE_PACKS[language].name}
             </AppText>
-            {leadsOn && language === chosen && (
+            {language === chosen && (
               <AppText size="small" color="link" bold>
                 {t('common.continue')}
               </AppText>
             )}
           </View>
-          {leadsOn && <Icon name="chevron-forward" size={18} />}
+          <Icon name="chevron-forward" size={18} />
         </RadioRow>
       ))}
     </View>

@@ -15,7 +15,7 @@ export function WelcomeScreen(): ReactNode {
         <Heading>{t('language.choose')}</Heading>
         <Hint>{t('language.changeLater')}</Hint>
       </View>
-      <LanguageList leadsOn />
+      <LanguageList />
     </SheetScreen>
   );
 }
