@@ -174,6 +174,16 @@ describe('syncing', () => {
     expect([phone.names(), checklistOf(activePlan(phone.state)).total]).toEqual([['Back'], 10]);
   });
 
+  test('the plan that took over from a deleted one stays open when another arrives', async () => {
+    const { phone, other } = await twoPhones();
+    phone.app.createPlan('Dropped');
+    phone.app.deletePlan(activePlan(phone.state).id);
+    other.app.createPlan('Arrival');
+    await other.sync();
+    await phone.sync();
+    expect([phone.names(), activePlan(phone.state).plan.data.name]).toEqual([['Arrival', 'Cloud'], 'Cloud']);
+  });
+
   test('a record from a newer app holds up no other', async () => {
     const { phone, other } = await twoPhones();
     phone.app.setLanguage('hi');

@@ -10,7 +10,7 @@ import {
   type PlanRecord,
 } from '@bidtayaar/core';
 import type { PullReply } from '@bidtayaar/core/api';
-import { livePlans, withMarks, type Account, type Saved } from '../state';
+import { activePlan, livePlans, withMarks, type Account, type Saved, type State } from '../state';
 import { applyPull } from './replica';
 
 export type MergeChoice = 'merge' | 'device' | 'cloud';
@@ -22,8 +22,8 @@ export function realPlans(plans: Plans): Plan[] {
 }
 
 /** The plan that was showing, unless it is empty or gone and a real one has just arrived. */
-export function planToShow(before: Saved, plans: Plans): string | null {
-  const showing = plans[before.activePlanId ?? ''];
+export function planToShow(before: State, plans: Plans): string | null {
+  const showing = plans[activePlan(before).id];
   if (showing && hasContent(showing)) return showing.id;
   const arrivals = realPlans(plans).filter(({ id }) => !before.plans[id] || !hasContent(before.plans[id]));
   return arrivals.sort((a, b) => lastEditOf(b) - lastEditOf(a))[0]?.id ?? before.activePlanId;
@@ -56,7 +56,7 @@ function plansToSend(device: Plans, cloud: Plans, choice: MergeChoice, now: numb
 
 /** Makes the guest's plans the account's, in the way that the owner chose. */
 export function merged(
-  saved: Saved,
+  saved: State,
   account: Account,
   pages: PullReply[],
   choice: MergeChoice,
