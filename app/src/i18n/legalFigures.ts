@@ -20,8 +20,6 @@ export function legalFigures(t: TFunction): Record<string, string | number> {
   return {
     ...MICRO_SMALL_BENEFITS,
     ...PORTAL_TERMS,
-    msePaymentDays: MICRO_SMALL_BENEFITS.paymentDays,
-    portalPaymentDays: PORTAL_TERMS.paymentDays,
     limitsDate: formatDay(t, MSME_LIMITS.effectiveFrom),
     limitsVersion: MSME_LIMITS.version,
     rulesChecked: formatMonth(t, RULES_CHECKED),

@@ -23,7 +23,7 @@ export const PORTAL_TERMS = {
   effectiveFrom: '2026-03',
   belowMrpPct: 10,
   listingDays: 2,
-  paymentDays: 10,
+  portalPaymentDays: 10,
   securityMinPct: 3,
   securityMaxPct: 5,
   lateWeeklyPct: 0.5,

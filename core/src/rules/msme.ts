@@ -24,7 +24,7 @@ export const MICRO_SMALL_BENEFITS = {
   womenTargetPct: 3,
   reservedItems: 358,
   priceBandPct: 15,
-  paymentDays: 15,
+  msePaymentDays: 15,
   agreedPaymentDays: 45,
   graceYears: 3,
 } as const;

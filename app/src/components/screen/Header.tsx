@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTexts } from '../../i18n/texts';
 import { useSaved } from '../../store/hooks';
-import { activePlan } from '../../store/state';
+import { activePlan, livePlans } from '../../store/state';
 import { column, gradients, sizes, space } from '../../theme';
 import { planName } from '../../wording/plans';
 import { AppText } from '../AppText';
@@ -27,14 +27,12 @@ export function BackButton(): ReactNode {
 
 function OpenPlanName(): ReactNode {
   const { t } = useTexts();
-  const name = useSaved((state) => {
-    const hasSeveral = Object.values(state.plans).filter((each) => !each.plan.deleted).length > 1;
-    return hasSeveral && planName(t, activePlan(state), state.plans);
-  });
+  const plans = useSaved((state) => state.plans);
+  const plan = useSaved(activePlan);
   return (
-    name !== false && (
+    livePlans(plans).length > 1 && (
       <AppText size="caption" color="surface" numberOfLines={1} style={styles.title}>
-        {name}
+        {planName(t, plan, plans)}
       </AppText>
     )
   );

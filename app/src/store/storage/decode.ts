@@ -66,6 +66,7 @@ function readDevice(value: StoredValue, saved: Saved): void {
   // An earlier version may have passed over records that this one understands.
   const wasUpdated = value.field('appVersion', v.string(), '') !== APP_VERSION;
   if (wasUpdated && saved.account) saved.account.cursor = 0;
+  // Lazy, so that a launch with no draft loads none of the API's schemas.
   saved.helpDraft = value.field('helpDraft', v.nullable(v.lazy(() => helpDraftSchema)), null);
 }
 
@@ -75,7 +76,8 @@ function readPlan(id: string, value: StoredValue, saved: Saved): void {
   );
   if (records.length === 0) return;
   saved.plans[id] = withRecords(blankPlan(id), records);
-  saved.pending[id] = value.marks().filter((key) => records.some((record) => recordKey(record) === key));
+  const marks = new Set(value.marks());
+  saved.pending[id] = records.map(recordKey).filter((key) => marks.has(key));
 }
 
 /** What could be read, and the entries that held anything which could not. */
